@@ -1,0 +1,16 @@
+export const DEFAULT_SETTINGS = {
+  isOnboarded: false,
+  /** @type {'system' | 'light' | 'dark'} */
+  appearance: 'system',
+  /** @type {'system' | 'en' | 'de'} */
+  language: 'system',
+  calendarModuleId: null,
+  patientName: '',
+  reportQuestions: [],
+  isAppLockEnabled: false,
+  wasReminderOffered: false,
+  lastExportAt: null,
+  lastUploadAt: null,
+  lastBackupAt: null,
+  backupPromptDismissedAt: null,
+};
