@@ -1,0 +1,31 @@
+import { MAX_FRACTION_DIGITS } from './parseNumber';
+
+/** Returns the labels of the options with the given codes, in the module's order. */
+export function listOptionLabels(module, codes) {
+  return module.options
+    .filter((option) => codes.includes(option.code))
+    .map((option) => option.label);
+}
+
+/** Returns the display text of an answered value. module is a described module. */
+export function formatValue(module, value, formatter, t) {
+  switch (module.fieldType) {
+    case 'scale':
+    case 'number': {
+      const numberText = formatter.formatNumber(value, MAX_FRACTION_DIGITS);
+      return module.unit ? `${numberText} ${module.unit}` : numberText;
+    }
+    case 'boolean':
+      return t(value ? 'values.yes' : 'values.no');
+    case 'choice':
+      return listOptionLabels(module, [value]).join(', ');
+    case 'multichoice':
+      return listOptionLabels(module, value).join(', ');
+    case 'duration':
+      return formatter.formatDuration(value);
+    case 'time':
+      return formatter.formatTime(value);
+    default:
+      return value;
+  }
+}
