@@ -20,7 +20,7 @@ export const findingsMigration = `
   ) STRICT;
   CREATE INDEX findings_by_start ON findings (start_at, id);
   CREATE INDEX findings_by_type ON findings (type, start_at, id);
-  CREATE INDEX findings_by_end ON findings (end_date);
+  CREATE INDEX findings_by_end ON findings (end_date, start_at);
   CREATE INDEX ongoing_findings ON findings (start_at) WHERE is_ongoing = 1;
 
   -- Answers to the modules of scope 'episode'. value is JSON.
@@ -55,4 +55,10 @@ export const findingsMigration = `
     created_at TEXT NOT NULL
   ) STRICT;
   CREATE INDEX attachments_by_finding ON attachments (finding_id, position);
+
+  -- The unsaved input of the open finding editor, as JSON. There is at most one row.
+  CREATE TABLE finding_drafts (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    form TEXT NOT NULL
+  ) STRICT;
 `;

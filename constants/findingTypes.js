@@ -1,0 +1,8 @@
+/** The finding types in display order. The label of a type is t(`findings.types.${type}`). */
+export const FINDING_TYPES = {
+  episode: { icon: 'flash', color: 'red' },
+  visit: { icon: 'stethoscope', color: 'indigo' },
+  lab: { icon: 'test-tube', color: 'teal' },
+  imaging: { icon: 'radiology-box-outline', color: 'plum' },
+  other: { icon: 'note-text-outline', color: 'green' },
+};

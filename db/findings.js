@@ -1,0 +1,91 @@
+import { addDays } from '../lib/dates';
+import { foldText } from '../lib/foldText';
+import { replaceFindingChildren } from './findingChildren';
+
+/** @typedef {import('../lib/findings/createFinding').Finding} Finding */
+
+// The children are aggregated in SQL, so a list costs one query and one row per finding.
+const SELECT_FINDINGS = `
+  SELECT id, type, title, description, start_at AS startAt, end_at AS endAt,
+    is_ongoing AS isOngoing, severity, episode_count AS episodeCount,
+    created_at AS createdAt, updated_at AS updatedAt,
+    (SELECT json_group_object(module_id, json(value))
+     FROM finding_values WHERE finding_id = findings.id) AS "values",
+    (SELECT json_group_array(json_object('id', id, 'name', name, 'comparator', comparator,
+       'value', value, 'unit', unit, 'refLow', ref_low, 'refHigh', ref_high) ORDER BY position)
+     FROM lab_values WHERE finding_id = findings.id) AS labValues,
+    (SELECT json_group_array(json_object('id', id, 'fileName', file_name) ORDER BY position)
+     FROM attachments WHERE finding_id = findings.id) AS attachments,
+    (SELECT count(*) FROM doses WHERE finding_id = findings.id) AS doseCount
+  FROM findings`;
+
+/**
+ * Lists whole findings. clauses is the SQL that follows FROM findings, with bound parameters.
+ * @returns {Promise<Finding[]>}
+ */
+export async function queryFindings(connection, clauses, parameters = []) {
+  const rows = await connection.getAllAsync(`${SELECT_FINDINGS} ${clauses}`, parameters);
+  return rows.map((row) => ({
+    ...row,
+    isOngoing: row.isOngoing === 1,
+    values: JSON.parse(row.values),
+    labValues: JSON.parse(row.labValues),
+    attachments: JSON.parse(row.attachments),
+  }));
+}
+
+/** @returns {Promise<Finding | null>} */
+export async function getFinding(connection, findingId) {
+  const [finding] = await queryFindings(connection, 'WHERE id = ?', [findingId]);
+  return finding ?? null;
+}
+
+/** Lists the findings that touch the inclusive date range, oldest first. */
+export function listFindingsInRange(connection, { startDate, endDate }) {
+  // One index range per branch. An OR of the three conditions scans every earlier finding.
+  return queryFindings(
+    connection,
+    `WHERE rowid IN (
+       SELECT rowid FROM findings WHERE start_at >= ?1 AND start_at < ?2
+       UNION ALL
+       SELECT rowid FROM findings INDEXED BY findings_by_end WHERE end_date >= ?1 AND start_at < ?1
+       UNION ALL
+       SELECT rowid FROM findings WHERE is_ongoing = 1 AND start_at < ?2
+     )
+     ORDER BY start_at, id`,
+    [startDate, addDays(endDate, 1)],
+  );
+}
+
+/**
+ * Inserts or updates a finding and replaces its values, lab values and attachments.
+ * @param {Finding} finding
+ */
+export async function upsertFinding(connection, finding) {
+  const labNames = finding.labValues.map((labValue) => labValue.name);
+  await connection.runAsync(
+    `INSERT INTO findings (id, type, title, description, start_at, end_at, is_ongoing, severity,
+       episode_count, search_text, created_at, updated_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET type = excluded.type, title = excluded.title,
+       description = excluded.description, start_at = excluded.start_at, end_at = excluded.end_at,
+       is_ongoing = excluded.is_ongoing, severity = excluded.severity,
+       episode_count = excluded.episode_count, search_text = excluded.search_text,
+       updated_at = excluded.updated_at`,
+    [
+      finding.id,
+      finding.type,
+      finding.title,
+      finding.description,
+      finding.startAt,
+      finding.endAt,
+      Number(finding.isOngoing),
+      finding.severity,
+      finding.episodeCount,
+      foldText([finding.title, finding.description, ...labNames].join(' ')),
+      finding.createdAt,
+      finding.updatedAt,
+    ],
+  );
+  await replaceFindingChildren(connection, finding);
+}

@@ -1,0 +1,20 @@
+const MAX_FRACTION_DIGITS = 10;
+const COMPARATOR_SYMBOLS = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
+
+export function formatLabNumber(number, formatter) {
+  return formatter.formatNumber(number, MAX_FRACTION_DIGITS);
+}
+
+/** Formats the comparator, value and unit, without the name: "<0.5 mg/L". */
+export function formatLabValue({ comparator, value, unit }, formatter) {
+  const symbol = COMPARATOR_SYMBOLS[comparator] ?? '';
+  return `${symbol}${formatLabNumber(value, formatter)} ${unit}`.trim();
+}
+
+/** Formats the reference range as "0–5", "≤5" or "≥3". Returns null if it has no bound. */
+export function formatLabRange({ refLow, refHigh }, formatter) {
+  if (refLow === null && refHigh === null) return null;
+  if (refLow === null) return `≤${formatLabNumber(refHigh, formatter)}`;
+  if (refHigh === null) return `≥${formatLabNumber(refLow, formatter)}`;
+  return `${formatLabNumber(refLow, formatter)}–${formatLabNumber(refHigh, formatter)}`;
+}
