@@ -42,3 +42,19 @@ export async function replaceFindingChildren(connection, finding) {
   await replaceLabValues(connection, finding);
   await replaceAttachments(connection, finding);
 }
+
+export async function listAttachmentFileNames(connection) {
+  const rows = await connection.getAllAsync('SELECT file_name AS fileName FROM attachments');
+  return rows.map((row) => row.fileName);
+}
+
+/** Lists the most recently written lab values, with those of the newest finding first. */
+export function listRecentLabValues(connection, limit) {
+  return connection.getAllAsync(
+    `SELECT name, unit, ref_low AS refLow, ref_high AS refHigh
+     FROM (SELECT * FROM lab_values ORDER BY rowid DESC LIMIT ?) AS recent
+     CROSS JOIN findings ON findings.id = recent.finding_id
+     ORDER BY start_at DESC, position`,
+    [limit],
+  );
+}

@@ -58,6 +58,32 @@ export function listFindingsInRange(connection, { startDate, endDate }) {
 }
 
 /**
+ * Lists one page of findings, newest first.
+ * @param {{type: string | null, after: Finding | null, limit: number}} page after is the last
+ *   finding of the previous page.
+ */
+export function listFindingsPage(connection, { type, after, limit }) {
+  const conditions = [
+    type && { sql: 'type = ?', parameters: [type] },
+    after && { sql: '(start_at, id) < (?, ?)', parameters: [after.startAt, after.id] },
+  ].filter(Boolean);
+  const where = conditions.map((condition) => condition.sql).join(' AND ') || 'TRUE';
+  return queryFindings(connection, `WHERE ${where} ORDER BY start_at DESC, id DESC LIMIT ?`, [
+    ...conditions.flatMap((condition) => condition.parameters),
+    limit,
+  ]);
+}
+
+/** Lists the ongoing episodes, newest first. */
+export function listOngoingEpisodes(connection) {
+  return queryFindings(connection, 'WHERE is_ongoing = 1 ORDER BY start_at DESC');
+}
+
+export function deleteFinding(connection, findingId) {
+  return connection.runAsync('DELETE FROM findings WHERE id = ?', [findingId]);
+}
+
+/**
  * Inserts or updates a finding and replaces its values, lab values and attachments.
  * @param {Finding} finding
  */

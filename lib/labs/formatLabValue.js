@@ -1,4 +1,5 @@
-const MAX_FRACTION_DIGITS = 10;
+import { MAX_FRACTION_DIGITS } from '../values/parseNumber';
+
 const COMPARATOR_SYMBOLS = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
 
 export function formatLabNumber(number, formatter) {

@@ -1,0 +1,32 @@
+import { countSecondsBetween, splitSeconds } from '../findings/findingTimes';
+import { getDatePart } from '../timestamps';
+
+const STALE_AFTER_SECONDS = 2 * 24 * 3600;
+
+/** An ongoing episode is stale two days after the user last saved or confirmed it. */
+export function isEpisodeStale(episode, now) {
+  return countSecondsBetween(episode.updatedAt, now) >= STALE_AFTER_SECONDS;
+}
+
+/** Formats elapsed seconds as a stopwatch does: "0:40", "12:05", "26:00:09". */
+export function formatStopwatch(secondCount) {
+  const { hours, minutes, seconds } = splitSeconds(Math.max(secondCount, 0));
+  const padDigits = (count) => String(count).padStart(2, '0');
+  const leadingText = hours > 0 ? `${hours}:${padDigits(minutes)}` : minutes;
+  return `${leadingText}:${padDigits(seconds)}`;
+}
+
+/**
+ * @param {object[]} findings The findings that touch today, oldest first.
+ * @returns {{ongoingEpisodes: object[], lastEpisode: object | null, startedCount: number}}
+ *   ongoingEpisodes is newest first, and lastEpisode is the newest one that is not ongoing.
+ */
+export function summarizeEpisodes(findings, today) {
+  const episodes = findings.filter((finding) => finding.type === 'episode').reverse();
+  const startedToday = episodes.filter((episode) => getDatePart(episode.startAt) === today);
+  return {
+    ongoingEpisodes: episodes.filter((episode) => episode.isOngoing),
+    lastEpisode: episodes.find((episode) => !episode.isOngoing) ?? null,
+    startedCount: startedToday.reduce((total, episode) => total + episode.episodeCount, 0),
+  };
+}
