@@ -1,0 +1,9 @@
+export function createFakeHaptics() {
+  const signals = [];
+  return {
+    signalSelection: () => void signals.push('selection'),
+    signalSuccess: () => void signals.push('success'),
+
+    signals,
+  };
+}

@@ -1,0 +1,10 @@
+export function createFakeScreenPrivacy() {
+  const screenPrivacy = {
+    async setEnabled(isEnabled) {
+      screenPrivacy.isEnabled = isEnabled;
+    },
+
+    isEnabled: false,
+  };
+  return screenPrivacy;
+}

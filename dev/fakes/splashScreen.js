@@ -1,0 +1,10 @@
+export function createFakeSplashScreen() {
+  const splashScreen = {
+    hide() {
+      splashScreen.isVisible = false;
+    },
+
+    isVisible: true,
+  };
+  return splashScreen;
+}

@@ -1,0 +1,40 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@noble',
+  'uuid',
+  'd3-',
+  'internmap',
+];
+
+function createProject(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch,
+    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/dist/', '<rootDir>/dist/'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  };
+}
+
+module.exports = {
+  // The first render of a test file transforms React Native when the cache is cold.
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['<rootDir>/test/**/*.test.js']),
+    // lib/, db/ and actions/ do not depend on the platform, so their tests run once.
+    createProject('android', ['<rootDir>/test/{acceptance,app,components,device}/**/*.test.js']),
+  ],
+};

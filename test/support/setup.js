@@ -1,0 +1,21 @@
+import fc from 'fast-check';
+
+import { closeAllDatabases } from './sqlite';
+import { mockCreateStore, resetStores } from './stores';
+
+// The libraries' own Jest doubles for their native halves.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('zustand', () => ({ ...jest.requireActual('zustand'), create: mockCreateStore }));
+
+// FAST_CHECK_SEED explores other inputs; a failure prints the seed that reproduces it.
+fc.configureGlobal({ seed: Number(process.env.FAST_CHECK_SEED ?? 20270114), numRuns: 100 });
+
+beforeEach(resetStores);
+afterAll(closeAllDatabases);
