@@ -26,6 +26,7 @@ export async function createDatabase(connection) {
   `);
 
   const commitListeners = new Set();
+  let commitCount = 0;
   let queueTail = Promise.resolve();
 
   function enqueueTask(task) {
@@ -54,6 +55,7 @@ export async function createDatabase(connection) {
     /** Runs task(connection) in a transaction, then notifies the commit listeners. */
     async write(task) {
       const result = await enqueueTask(() => runTransaction(task));
+      commitCount += 1;
       commitListeners.forEach((listener) => listener());
       return result;
     },
@@ -63,6 +65,8 @@ export async function createDatabase(connection) {
       commitListeners.add(listener);
       return () => commitListeners.delete(listener);
     },
+
+    getCommitCount: () => commitCount,
 
     close: () => enqueueTask(() => connection.closeAsync()),
   };

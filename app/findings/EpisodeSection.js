@@ -1,0 +1,3 @@
+export function EpisodeSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FindingRecovery() {
+  return null;
+}

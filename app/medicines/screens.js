@@ -1,0 +1,1 @@
+export const MEDICINES_SCREENS = {};

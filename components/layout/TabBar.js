@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+// Four labels share 320 pt. iOS shows a larger label on a long press.
+const LABEL_MAX_FONT_SCALE = 1.15;
+
+const TAB_ICONS = {
+  Diary: { selected: 'book-open-variant', unselected: 'book-open-outline' },
+  Findings: { selected: 'clipboard-pulse', unselected: 'clipboard-pulse-outline' },
+  Evaluation: { selected: 'chart-box', unselected: 'chart-box-outline' },
+  Settings: { selected: 'cog', unselected: 'cog-outline' },
+};
+
+/** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  function selectTab(route) {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          backgroundColor: colors.background,
+          borderColor: colors.border,
+        },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'red' : 'secondaryText';
+        const label = t(`common.tabs.${route.name}`);
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => selectTab(route)}
+            style={styles.tab}
+          >
+            <Icon
+              name={TAB_ICONS[route.name][isSelected ? 'selected' : 'unselected']}
+              color={color}
+              size={24}
+            />
+            <Text variant="badge" color={color} maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: '22%',
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+});

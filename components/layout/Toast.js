@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_TOUCH_SIZE, PAGE_PADDING, RADII } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useAnnouncement } from '../ui/useAnnouncement';
+
+// Clears the tab bar with its floating button, and a Footer.
+const BOTTOM_OFFSET = 140;
+
+export function Toast({ message, actionLabel, onAction }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+  return (
+    <View
+      role="status"
+      style={[
+        styles.toast,
+        !actionLabel && styles.untouchable,
+        { bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: colors.text },
+      ]}
+    >
+      <Text variant="label" color="background" style={styles.message}>
+        {message}
+      </Text>
+      {actionLabel && (
+        <Touchable onPress={onAction} style={styles.action}>
+          <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: PAGE_PADDING,
+    right: PAGE_PADDING,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderRadius: RADII.card,
+    boxShadow: '0 3px 8px rgba(0, 0, 0, 0.28)',
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: { flexShrink: 1, padding: PAGE_PADDING },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: PAGE_PADDING },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * onChange also fires for the selected option, so that a caller can clear the answer.
+ * @param {{label: string, options: {value: unknown, label: string}[], value: unknown}} props
+ */
+export function SegmentedControl({ label, options, value, onChange, style }) {
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+
+  function selectOption(option) {
+    haptics.signalSelection();
+    onChange(option.value);
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: colors.input, borderColor: colors.border }, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => selectOption(option)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+              <Text variant="label" color={isSelected ? 'onPrimary' : 'secondaryText'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: RADII.card },
+  target: { flexGrow: 1, minWidth: 60, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: RADII.input,
+  },
+});
