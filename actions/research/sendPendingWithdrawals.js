@@ -2,24 +2,27 @@ import { clearResearchData } from '../../db/research/identity';
 import { getNextAttemptTime } from '../../lib/research/retrySchedule';
 import { loadParticipation, saveCredentials } from './credentials';
 
+/** Clears an identity that an interrupted withdrawal or a restore has left in the database. */
+async function clearWithdrawnIdentity(services, connection) {
+  const { credentials, isWithdrawn } = await loadParticipation(services, connection);
+  if (isWithdrawn) await clearResearchData(connection);
+  return credentials;
+}
+
 async function listPendingIds(services) {
   const { credentials, isWithdrawn } = await services.database.read((connection) =>
     loadParticipation(services, connection),
   );
   if (isWithdrawn) {
-    await services.database.write(async (connection) => {
-      // A consent or restore may have replaced the identity since the read.
-      const participation = await loadParticipation(services, connection);
-      if (participation.isWithdrawn) await clearResearchData(connection);
-    });
+    await services.database.write((connection) => clearWithdrawnIdentity(services, connection));
   }
   return credentials.pendingWithdrawalIds;
 }
 
-// A write, although no row changes: its commit reloads the screens that show the pending state.
+// The commit also reloads the screens that show the pending state.
 function removePendingId(services, participantId) {
   return services.database.write(async (connection) => {
-    const { credentials } = await loadParticipation(services, connection);
+    const credentials = await clearWithdrawnIdentity(services, connection);
     await saveCredentials(services, {
       ...credentials,
       pendingWithdrawalIds: credentials.pendingWithdrawalIds.filter((id) => id !== participantId),
