@@ -24,9 +24,10 @@ export class ApiError extends Error {
   }
 }
 
-export function createValidationError(zodError) {
-  const [{ path, message }] = zodError.issues;
-  return new ApiError('invalid_request', `${path.join('.') || 'body'}: ${message}`);
+export function createValidationError(zodError, pathPrefix = []) {
+  const [issue] = zodError.issues;
+  const path = [...pathPrefix, ...issue.path];
+  return new ApiError('invalid_request', `${path.join('.') || 'body'}: ${issue.message}`);
 }
 
 function convertToApiError(error, logger) {

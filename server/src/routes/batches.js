@@ -1,7 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
+import { validator } from 'hono/validator';
 import { storeBatch } from '../db/batches.js';
 import { createBodyLimit } from '../http/body-limit.js';
-import { ApiError, createValidationError } from '../http/errors.js';
+import { ApiError } from '../http/errors.js';
+import { parseBatch } from '../http/parse-batch.js';
 import { createRateLimit } from '../http/rate-limit.js';
 import { batchResultSchema, batchSchema, MAX_BATCH_RECORD_COUNT } from '../schemas/research.js';
 import { describeError, describeJson, describeRetryableError } from '../schemas/responses.js';
@@ -43,9 +45,12 @@ export function registerBatchRoute(app, { config, pool }) {
     createRateLimit(config.batchRateLimit, config.trustedProxyCount),
     requireBearerToken,
     createBodyLimit(MAX_BODY_BYTES),
+    validator('json', parseBatch),
   ];
 
-  app.openapi({ ...route, middleware }, async (c) => {
+  // app.openapi() would validate asynchronously, which bypasses Zod's compiled parser.
+  app.openAPIRegistry.registerPath(route);
+  app.post(route.path, ...middleware, async (c) => {
     const batch = c.req.valid('json');
     if (batch.participantId !== c.get('bearerToken')) throw createUnauthorizedError();
 

@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 
 const MAX_DAY_OFFSET = 36500;
 const MAX_ARRAY_LENGTH = 200;
+export const MAX_RECORD_VALUE_COUNT = 1500;
 
 export const FINDING_KEYS = [
   'finding_episode',
@@ -109,7 +110,9 @@ export const recordSchema = z
     key: codeSchema,
     dayOffset: z.int().min(-MAX_DAY_OFFSET).max(MAX_DAY_OFFSET),
     recordId: z.uuid().optional(),
-    values: z.union([valueMapSchema, moduleValueSchema, z.null()]),
+    values: z.union([valueMapSchema, moduleValueSchema, z.null()], {
+      error: 'must be null, a module value, or an object from code to module value or lab values',
+    }),
   })
   .refine((record) => findKeyViolation(record) === undefined, {
     error: (issue) => findKeyViolation(issue.input),
@@ -118,5 +121,6 @@ export const recordSchema = z
     description:
       `\`key\` is entry, profile or one of ${FINDING_KEYS.join(', ')}, with a ValueMap; or a ` +
       'module key, with a ModuleValue. A record replaces the stored one with the same identity: ' +
-      '`recordId` if present, otherwise `key` and `dayOffset`. `values: null` deletes it.',
+      '`recordId` if present, otherwise `key` and `dayOffset`. `values: null` deletes it. ' +
+      `A record holds at most ${MAX_RECORD_VALUE_COUNT} JSON values.`,
   });
