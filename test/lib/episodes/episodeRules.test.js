@@ -1,4 +1,8 @@
-import { formatStopwatch, isEpisodeStale, summarizeEpisodes } from '../../../lib/episodes/episodeRules';
+import {
+  formatStopwatch,
+  isEpisodeStale,
+  summarizeEpisodes,
+} from '../../../lib/episodes/episodeRules';
 import { createFinding } from '../../../lib/findings/createFinding';
 
 function createEpisode(id, startAt, fields) {
@@ -18,9 +22,12 @@ test.each([
 test.each([
   ['2027-01-14T07:59:59+01:00', false],
   ['2027-01-14T08:00:00+01:00', true],
-])('isEpisodeStale at %s is %s for an episode last saved on 12 January at 08:00', (now, expected) => {
-  expect(isEpisodeStale({ updatedAt: '2027-01-12T08:00:00+01:00' }, now)).toBe(expected);
-});
+])(
+  'isEpisodeStale at %s is %s for an episode last saved on 12 January at 08:00',
+  (now, expected) => {
+    expect(isEpisodeStale({ updatedAt: '2027-01-12T08:00:00+01:00' }, now)).toBe(expected);
+  },
+);
 
 test('summarizeEpisodes sums the counts of the episodes that started today', () => {
   const findings = [
@@ -30,5 +37,8 @@ test('summarizeEpisodes sums the counts of the episodes that started today', () 
     createEpisode('visit', '2027-01-14T08:00:00+01:00', { type: 'visit' }),
   ];
 
-  expect(summarizeEpisodes(findings, '2027-01-14')).toMatchObject({ startedCount: 4, lastEpisode: { id: 'single' } });
+  expect(summarizeEpisodes(findings, '2027-01-14')).toMatchObject({
+    startedCount: 4,
+    lastEpisode: { id: 'single' },
+  });
 });

@@ -18,7 +18,10 @@ test('the English and German name of an analyte are one series', () => {
 });
 
 test('findLabCodes returns the codes of a catalog name and unit', () => {
-  expect(findLabCodes({ name: 'HÄMOGLOBIN', unit: 'g/dl' })).toEqual({ analyte: 'haemoglobin', unit: 'g_dl' });
+  expect(findLabCodes({ name: 'HÄMOGLOBIN', unit: 'g/dl' })).toEqual({
+    analyte: 'haemoglobin',
+    unit: 'g_dl',
+  });
 });
 
 test.each([
