@@ -1,0 +1,42 @@
+import { Dimensions } from 'react-native';
+
+const STORAGE_FAULTS = {
+  full: { shouldFailWrites: true },
+  unreadable: { shouldFailReads: true },
+  slow: { readDelayMilliseconds: 2000 },
+};
+
+/** Chromium honors text-size-adjust only in mobile emulation. */
+function scaleText(fontScale) {
+  document.documentElement.style.textSizeAdjust = `${fontScale * 100}%`;
+  // react-native-web always reports a fontScale of 1, and has no setter.
+  const getDimensions = Dimensions.get;
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+}
+
+/** Starts the fault once the app has launched, so that it reaches the screens. */
+function injectStorageFault({ databaseFaults, files, splashScreen }, faultName) {
+  splashScreen.hide = () => {
+    Object.assign(databaseFaults, STORAGE_FAULTS[faultName]);
+    if (faultName === 'full') files.failWrites();
+  };
+}
+
+/**
+ * Applies the page's query parameters.
+ * @param {object} options
+ * @param {'demo' | 'large'} [options.scenario] Fills an empty diary.
+ * @param {'granted' | 'denied'} [options.camera]
+ * @param {'granted' | 'denied'} [options.notifications]
+ * @param {'none'} [options.passcode]
+ * @param {keyof typeof STORAGE_FAULTS | 'broken'} [options.storage] 'broken' fails the launch.
+ * @param {string} [options.fontScale] Such as 2.
+ */
+export async function applyPreviewOptions(services, options) {
+  services.photoPicker.setPermission(options.camera ?? 'granted');
+  services.notifier.setPermission(options.notifications ?? 'granted');
+  services.authenticator.setAvailable(options.passcode !== 'none');
+  if (options.fontScale) scaleText(Number(options.fontScale));
+  if (options.storage === 'broken') services.databaseFaults.shouldFailReads = true;
+  else if (options.storage) injectStorageFault(services, options.storage);
+}

@@ -1,0 +1,26 @@
+import { chooseFiles } from './files';
+
+const MAXIMUM_EDGE_PIXELS = 2048;
+
+async function encodeJpeg(file) {
+  const bitmap = await createImageBitmap(file);
+  const scale = Math.min(1, MAXIMUM_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height));
+  const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
+  canvas.getContext('2d').drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  return (await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 })).bytes();
+}
+
+export function createBrowserPhotoPicker({ files, photoPicker }) {
+  async function pickPhotos(limit) {
+    const chosenFiles = await chooseFiles({ accept: 'image/*', multiple: limit > 1 });
+    const photos = await Promise.all(chosenFiles.slice(0, limit).map(encodeJpeg));
+    return photos.map((bytes) => files.writeTemporaryFile('jpg', bytes));
+  }
+
+  return {
+    ...photoPicker,
+    pickPhotos,
+    takePhoto: async () =>
+      (await photoPicker.getCameraPermission()) === 'granted' ? pickPhotos(1) : [],
+  };
+}

@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Okapi preview</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html {
+        height: 100%;
+        color-scheme: light dark;
+        background: light-dark(#e9e5e2, #000);
+      }
+      /* The transform keeps modals, which have a fixed position, inside the phone's width. */
+      body {
+        max-width: 430px;
+        height: 100%;
+        margin: 0 auto;
+        overflow: hidden;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      body :is([dir], input, textarea, select) {
+        font-family: Inter, system-ui, sans-serif;
+      }
+      /* A phone draws no scrollbar track, and does not scale icon glyphs with the text size. */
+      * {
+        scrollbar-width: none;
+      }
+      [style*='font-family'] {
+        text-size-adjust: 100%;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,23 @@
+// Fails unless dist/ holds a Hermes bundle for each platform, built from production code only.
+const assert = require('node:assert/strict');
+const fs = require('node:fs');
+const path = require('node:path');
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../dist');
+const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
+const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|e2e|benchmarks)\//;
+
+const readFile = (name) => fs.readFileSync(path.join(OUTPUT_DIRECTORY, name));
+const { fileMetadata } = JSON.parse(readFile('metadata.json'));
+
+for (const platform of ['ios', 'android']) {
+  const bundleName = fileMetadata[platform].bundle;
+  const bundle = readFile(bundleName);
+  const { sources } = JSON.parse(readFile(`${bundleName}.map`));
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+
+  assert.equal(bundle.toString('hex', 0, 8), HERMES_MAGIC_NUMBER, `${bundleName} is not bytecode`);
+  assert.ok(sources.includes('/app/App.js'), `sources of ${bundleName} lack /app/App.js`);
+  assert.deepEqual(developmentSources, [], `${bundleName} contains development sources`);
+  console.log(`${platform}: ${sources.length} modules, ${(bundle.length / 1e6).toFixed(1)} MB`);
+}

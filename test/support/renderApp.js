@@ -1,0 +1,49 @@
+import { act, configure, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { App } from '../../app/App';
+import { createTestServices } from './createTestServices';
+import { resetStores } from './stores';
+
+// A screen's first render transforms its modules when Jest's cache is cold.
+configure({ asyncUtilTimeout: 10_000 });
+
+/** Lets pending database calls and the renders that follow them finish. */
+export function flushPromises() {
+  return act(() => new Promise(jest.requireActual('node:timers').setImmediate));
+}
+
+/**
+ * Launches the whole app. Pass services from createTestDiary to start with stored data.
+ * @returns {Promise<{services: object}>}
+ */
+export async function renderApp({ services = createTestServices() } = {}) {
+  const { DialogHost } = services.dialogs;
+  render(
+    <View>
+      <App services={services} />
+      <DialogHost />
+    </View>,
+  );
+  await flushPromises();
+  return { services };
+}
+
+/** Ends the simulated process. The database, files, secure storage and notifications remain. */
+export async function terminateApp(services) {
+  await flushPromises();
+  screen.unmount();
+  services.dialogs.discardAll();
+  resetStores();
+}
+
+export async function restartApp(services) {
+  await terminateApp(services);
+  return renderApp({ services });
+}
+
+/** @param {'active' | 'inactive' | 'background'} state */
+export async function setAppState(services, state) {
+  act(() => services.lifecycle.setState(state));
+  await flushPromises();
+}
