@@ -16,7 +16,7 @@ export function formatValue(module, value, formatter, t) {
       return module.unit ? `${numberText} ${module.unit}` : numberText;
     }
     case 'boolean':
-      return t(value ? 'values.yes' : 'values.no');
+      return t(value ? 'common.yes' : 'common.no');
     case 'choice':
       return listOptionLabels(module, [value]).join(', ');
     case 'multichoice':

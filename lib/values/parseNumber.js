@@ -46,3 +46,10 @@ export function parseNumber(text, decimalSeparator) {
   const isNegative = (sign === '-' || sign === '−') && magnitude !== 0;
   return { value: isNegative ? -magnitude : magnitude };
 }
+
+/** Adds or removes the leading minus sign of typed text. */
+export function toggleSign(text) {
+  const trimmedText = text.trim();
+  const unsignedText = trimmedText.replace(/^[-−+]/, '');
+  return /^[-−]/.test(trimmedText) ? unsignedText : `-${unsignedText}`;
+}

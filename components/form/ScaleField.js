@@ -1,0 +1,68 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SCALE_RANGE } from '../../constants/moduleCatalog';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { Text } from '../ui/Text';
+import { ClearButton } from './ClearButton';
+import { FieldCard } from './FieldCard';
+import { ScaleNumbers } from './ScaleNumbers';
+
+export function ScaleField({ module, input, hint, errorMessage, onChange }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const isAnswered = input !== null;
+
+  function selectValue(value) {
+    if (value === input) return;
+    haptics.signalSelection();
+    onChange(value);
+  }
+
+  const answer = isAnswered ? (
+    <View style={styles.answer}>
+      <Text variant="title" color="red" aria-hidden>
+        {input}
+      </Text>
+      <ClearButton module={module} onChange={onChange} />
+    </View>
+  ) : (
+    <Text variant="caption" color="secondaryText">
+      {t('values.notAnswered')}
+    </Text>
+  );
+
+  return (
+    <FieldCard module={module} hint={hint} errorMessage={errorMessage} trailing={answer}>
+      <View>
+        {/* The native slider speaks "unanswered" as 0, so screen readers get only the numbers. */}
+        <View aria-hidden>
+          <Slider
+            testID={`slider-${module.key}`}
+            minimumValue={SCALE_RANGE.min}
+            maximumValue={SCALE_RANGE.max}
+            step={1}
+            value={input ?? SCALE_RANGE.min}
+            tapToSeek
+            minimumTrackTintColor={isAnswered ? colors.red : colors.border}
+            maximumTrackTintColor={colors.border}
+            thumbTintColor={isAnswered ? colors.red : 'transparent'}
+            onValueChange={selectValue}
+            // A touch at 0 on an unanswered slider changes no value and only completes.
+            onSlidingComplete={selectValue}
+            style={styles.slider}
+          />
+        </View>
+        <ScaleNumbers module={module} value={input} onChange={selectValue} />
+      </View>
+    </FieldCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { flexDirection: 'row', alignItems: 'center' },
+  slider: { height: 32, marginHorizontal: -4 },
+});

@@ -1,0 +1,70 @@
+import { range } from 'd3-array';
+import { StyleSheet, View } from 'react-native';
+
+import { SCALE_RANGE } from '../../constants/moduleCatalog';
+import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const NUMBERS = range(SCALE_RANGE.min, SCALE_RANGE.max + 1);
+
+/** The tappable numbers and the end labels under a slider. Large text wraps them into two rows. */
+export function ScaleNumbers({ module, value, onChange }) {
+  const { getTint, isLargeText } = useTheme();
+  const endLabels = { [SCALE_RANGE.min]: module.lowLabel, [SCALE_RANGE.max]: module.highLabel };
+  return (
+    <>
+      <View role="radiogroup" aria-label={module.label} style={styles.numbers}>
+        {NUMBERS.map((number) => (
+          <Touchable
+            key={number}
+            role="radio"
+            aria-label={`${module.label} ${number}`}
+            aria-checked={number === value}
+            accessibilityHint={endLabels[number]}
+            onPress={() => onChange(number)}
+            style={[
+              isLargeText ? styles.largeTarget : styles.target,
+              isLargeText && number === value && { backgroundColor: getTint('red') },
+            ]}
+          >
+            <Text
+              color={number === value ? 'red' : 'secondaryText'}
+              style={[styles.number, number === value && styles.selectedNumber]}
+            >
+              {number}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <View aria-hidden style={[styles.endLabels, !isLargeText && styles.overlappingEndLabels]}>
+        <Text variant="caption" color="secondaryText" style={styles.lowLabel}>
+          {isLargeText ? `${SCALE_RANGE.min} ${module.lowLabel}` : module.lowLabel}
+        </Text>
+        <Text variant="caption" color="secondaryText" style={styles.highLabel}>
+          {isLargeText ? `${SCALE_RANGE.max} ${module.highLabel}` : module.highLabel}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  numbers: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -9 },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', paddingTop: 4 },
+  largeTarget: {
+    width: '16.6%',
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.input,
+  },
+  number: { fontSize: 15 },
+  selectedNumber: { fontWeight: '800' },
+  endLabels: { flexDirection: 'row', justifyContent: 'space-between', gap: 16, marginBottom: 4 },
+  // The labels lie over the lower part of the numbers' touch targets.
+  overlappingEndLabels: { marginTop: -20, pointerEvents: 'none' },
+  lowLabel: { flexShrink: 1 },
+  highLabel: { flexShrink: 1, textAlign: 'right' },
+});
