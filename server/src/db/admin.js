@@ -16,8 +16,10 @@ export async function withClient(databaseUrl, operation) {
   await client.connect().catch((error) => {
     throw new DatabaseUnavailableError(error);
   });
+  // A lost connection emits 'error', which ends the process if there is no listener.
+  const connectionLoss = new Promise((_resolve, reject) => client.on('error', reject));
   try {
-    return await operation(client);
+    return await Promise.race([operation(client), connectionLoss]);
   } finally {
     await client.end();
   }

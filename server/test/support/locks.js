@@ -1,12 +1,12 @@
 import pg from 'pg';
 import { expect, onTestFinished, vi } from 'vitest';
 
-/** Blocks writes to a table until the returned function is called. */
+/** Blocks access to a table until the returned function is called. */
 export async function lockTable(database, tableName) {
   const client = new pg.Client(database.url);
   await client.connect();
   onTestFinished(() => client.end());
-  await client.query(`begin; lock table ${tableName} in exclusive mode`);
+  await client.query(`begin; lock table ${tableName} in access exclusive mode`);
   return () => client.query('commit');
 }
 
