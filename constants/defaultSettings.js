@@ -13,4 +13,6 @@ export const DEFAULT_SETTINGS = {
   lastUploadAt: null,
   lastBackupAt: null,
   backupPromptDismissedAt: null,
+  /** True from the commit of a restore or deletion until the previous diary's files are gone. */
+  isCleanupPending: false,
 };
