@@ -39,3 +39,29 @@ export function upsertModule(connection, module) {
     ],
   );
 }
+
+/** Lists the keys of the modules for which an entry, a draft or a finding holds a value. */
+export async function listUsedModuleKeys(connection) {
+  const rows = await connection.getAllAsync(
+    `SELECT key FROM modules
+     WHERE EXISTS (SELECT 1 FROM entry_values WHERE module_id = modules.id)
+       OR EXISTS (SELECT 1 FROM finding_values WHERE module_id = modules.id)
+       OR id IN (SELECT input.key FROM entry_drafts, json_each(inputs) AS input
+                 WHERE input.type <> 'null')`,
+  );
+  return rows.map((row) => row.key);
+}
+
+/** Archives exactly the modules of scope that activeModuleIds omits. */
+export function archiveInactiveModules(connection, scope, activeModuleIds) {
+  return connection.runAsync(
+    'UPDATE modules SET is_archived = id NOT IN (SELECT value FROM json_each(?)) WHERE scope = ?',
+    [JSON.stringify(activeModuleIds), scope],
+  );
+}
+
+/** Deletes a module from every template version. A foreign key refuses one that has values. */
+export async function deleteModule(connection, id) {
+  await connection.runAsync('DELETE FROM template_modules WHERE module_id = ?', [id]);
+  await connection.runAsync('DELETE FROM modules WHERE id = ?', [id]);
+}

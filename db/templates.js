@@ -37,7 +37,7 @@ export async function getCurrentTemplate(connection, scope) {
   return attachModules(connection, row);
 }
 
-/** Inserts the next version of scope, and archives exactly the modules of scope that it omits. */
+/** Inserts the next version of scope. */
 export async function insertTemplate(connection, { id, scope, moduleIds, createdAt }) {
   await connection.runAsync(
     `INSERT INTO template_versions (id, scope, version, created_at)
@@ -48,11 +48,5 @@ export async function insertTemplate(connection, { id, scope, moduleIds, created
     `INSERT INTO template_modules (template_version_id, module_id, position)
      SELECT ?, value, key FROM json_each(?)`,
     [id, JSON.stringify(moduleIds)],
-  );
-  await connection.runAsync(
-    `UPDATE modules
-     SET is_archived = id NOT IN (SELECT module_id FROM template_modules WHERE template_version_id = ?)
-     WHERE scope = ?`,
-    [id, scope],
   );
 }

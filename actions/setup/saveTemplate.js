@@ -1,34 +1,20 @@
-import { listModules, upsertModule } from '../../db/modules';
-import { getCurrentTemplate, insertTemplate } from '../../db/templates';
-import {
-  createCatalogModule,
-  createCustomModule,
-  getNextCustomKey,
-} from '../../lib/modules/definitions';
-import { getCurrentTimestamp } from '../../lib/timestamps';
+import { getCurrentTemplate } from '../../db/templates';
+import { activateModule, addCustomModule, findModule } from '../../lib/modules/setup';
+import { readSetup } from './readSetup';
+import { writeSetup } from './writeSetup';
 
-/** Writes a template version inside the caller's transaction. See saveTemplate. */
-export async function writeTemplate(connection, services, scope, items) {
-  const modules = await listModules(connection);
-  const moduleIds = [];
-  for (const item of items) {
-    let module = modules.find(({ key }) => key === item);
-    if (!module) {
-      const definition =
-        typeof item === 'string'
-          ? createCatalogModule(item)
-          : createCustomModule(getNextCustomKey(modules.map(({ key }) => key)), scope, item);
-      module = { ...definition, id: services.createId() };
-      await upsertModule(connection, module);
-      modules.push(module);
-    }
-    moduleIds.push(module.id);
+function appendItem(setup, item) {
+  if (typeof item !== 'string') return addCustomModule(setup, item);
+  if (!findModule(setup, item)) {
+    throw new Error(`item must be a module key of scope ${setup.scope}, received ${item}`);
   }
+  return activateModule(setup, item);
+}
 
-  const template = await getCurrentTemplate(connection, scope);
-  if (template?.modules.map(({ id }) => id).join() === moduleIds.join()) return template;
-  const createdAt = getCurrentTimestamp(services.clock);
-  await insertTemplate(connection, { id: services.createId(), scope, moduleIds, createdAt });
+/** Does the work of saveTemplate inside the caller's transaction. */
+export async function writeTemplate(connection, services, scope, items) {
+  const setup = await readSetup(connection, scope);
+  await writeSetup(connection, services, items.reduce(appendItem, { ...setup, activeKeys: [] }));
   return getCurrentTemplate(connection, scope);
 }
 

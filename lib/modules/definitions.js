@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { MODULE_CATALOG, SCALE_RANGE } from '../../constants/moduleCatalog';
 
 /**
@@ -59,11 +60,12 @@ export function getNextCustomKey(existingKeys) {
   return `custom_${Math.max(0, ...existingKeys.map(getCustomKeyNumber)) + 1}`;
 }
 
-function serializeDefinition({ label, fieldType, unit, min, max, options }) {
-  const optionTuples = options.map((option) => [option.code, option.label, option.isArchived]);
-  return JSON.stringify([label, fieldType, unit, min, max, optionTuples]);
+/** True when values stored for original would have another meaning under edited. */
+export function hasDifferentMeasure(original, edited) {
+  return original.fieldType !== edited.fieldType || original.unit !== edited.unit;
 }
 
 export function isSameDefinition(first, second) {
-  return serializeDefinition(first) === serializeDefinition(second);
+  const fieldNames = ['label', 'fieldType', 'unit', 'min', 'max', 'options'];
+  return fieldNames.every((fieldName) => isEqual(first[fieldName], second[fieldName]));
 }

@@ -17,6 +17,14 @@ const CUSTOM_COLORS = ['red', 'teal', 'plum', 'amber', 'indigo', 'green'];
  * }} DescribedModule isRepeatable is true where "Same as yesterday" may copy the value.
  */
 
+export function getModuleLabel(module, t) {
+  return module.label ?? t(`catalog.modules.${module.key}`);
+}
+
+export function getOptionLabel(option, t) {
+  return option.label ?? t(`catalog.options.${option.code}`);
+}
+
 /** @returns {DescribedModule} */
 export function describeModule(module, t) {
   const {
@@ -31,11 +39,8 @@ export function describeModule(module, t) {
 
   return {
     ...module,
-    label: module.label ?? t(`catalog.modules.${module.key}`),
-    options: module.options.map((option) => ({
-      ...option,
-      label: option.label ?? t(`catalog.options.${option.code}`),
-    })),
+    label: getModuleLabel(module, t),
+    options: module.options.map((option) => ({ ...option, label: getOptionLabel(option, t) })),
     icon,
     color,
     lowLabel: isScale ? t(`catalog.scaleEnds.${scaleEnds}.low`) : null,

@@ -1,4 +1,5 @@
 import { MODULE_CATALOG } from '../../constants/moduleCatalog';
+import { foldText } from '../foldText';
 
 const US_CUSTOMARY_UNITS = ['lb', '°F'];
 const US_CUSTOMARY_REGION_CODES = [
@@ -26,4 +27,12 @@ export function getRegionalKey(key, regionCode) {
   if (!siblingKey) return key;
   const isCustomaryUnit = US_CUSTOMARY_UNITS.includes(MODULE_CATALOG[key].unit);
   return isCustomaryUnit === US_CUSTOMARY_REGION_CODES.includes(regionCode) ? key : siblingKey;
+}
+
+/** Returns the key of the catalog module that measures the same as key in unit, or null. */
+export function findKeyForUnit(key, unit) {
+  const siblingKey = getSiblingKey(key);
+  if (!siblingKey || !unit) return null;
+  const hasUnit = (candidateKey) => foldText(MODULE_CATALOG[candidateKey].unit) === foldText(unit);
+  return [key, siblingKey].find(hasUnit) ?? null;
 }

@@ -1,0 +1,71 @@
+import { hasDifferentMeasure } from './definitions';
+import { getModuleLabel } from './describeModule';
+import { listRenamedOptions, mergeOptions } from './mergeOptions';
+import {
+  activateModule,
+  addCustomModule,
+  findModule,
+  isUnusedCustomModule,
+  updateModule,
+} from './setup';
+import { findKeyForUnit } from './units';
+
+/**
+ * Returns the module that takes the edited type and unit: original itself, its catalog sibling, or
+ * null when only a new custom module can.
+ */
+export function findEditTarget(setup, original, values) {
+  if (isUnusedCustomModule(setup, original) || !hasDifferentMeasure(original, values))
+    return original;
+  const key = values.fieldType === original.fieldType && findKeyForUnit(original.key, values.unit);
+  return key ? findModule(setup, key) : null;
+}
+
+/**
+ * Returns the renames that could change the meaning of a key or option code, about which only the
+ * user can decide. A catalog key has a fixed meaning even before it has values.
+ */
+export function findAmbiguousRenames(setup, original, values, t) {
+  if (isUnusedCustomModule(setup, original) || !findEditTarget(setup, original, values)) {
+    return { isLabelRenamed: false, renamedOptions: [] };
+  }
+  return {
+    isLabelRenamed: values.label !== getModuleLabel(original, t),
+    renamedOptions: listRenamedOptions(original.options, values.options, t),
+  };
+}
+
+export function createModule(setup, values, replacedKey) {
+  const optionLabels = values.options.map(({ label }) => label);
+  return addCustomModule(setup, { ...values, optionLabels }, replacedKey);
+}
+
+// A null label follows the app's language, so it is kept unless the user typed another name.
+function resolveLabel(target, label, t) {
+  if (target.isCustom) return label;
+  return label === getModuleLabel({ ...target, label: null }, t) ? null : label;
+}
+
+/**
+ * Applies the parsed form values to original and activates the result at original's position.
+ * @param {{isNewModule?: boolean, newOptionCodes?: string[]}} decisions Whether the renamed module
+ *   is another item, and the codes of the renamed options that are other answers.
+ * @returns {import('./setup').Setup}
+ */
+export function editModule(setup, original, values, t, decisions = {}) {
+  const { isNewModule = false, newOptionCodes = [] } = decisions;
+  const target = isNewModule ? null : findEditTarget(setup, original, values);
+  if (!target) return createModule(setup, values, original.key);
+
+  const editedOptions = values.options.map((option) =>
+    newOptionCodes.includes(option.code) ? { ...option, code: null } : option,
+  );
+  const editedModule = {
+    ...target,
+    ...values,
+    label: resolveLabel(target, values.label, t),
+    unit: target.isCustom ? values.unit : target.unit,
+    options: mergeOptions(target.options, editedOptions, t),
+  };
+  return activateModule(updateModule(setup, editedModule), target.key, original.key);
+}
