@@ -1,1 +1,3 @@
-export const EXPORT_SCREENS = {};
+import { ExportScreen } from './ExportScreen';
+
+export const EXPORT_SCREENS = { Export: ExportScreen };

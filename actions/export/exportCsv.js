@@ -1,0 +1,56 @@
+import { listDoses } from '../../db/doses';
+import { listEntries } from '../../db/entries';
+import { listDrafts } from '../../db/entryDrafts';
+import { queryFindings } from '../../db/findings';
+import { listMedicines } from '../../db/medicines';
+import { listModules } from '../../db/modules';
+import { getProfile } from '../../db/profile';
+import { getSettings, updateSettings } from '../../db/settings';
+import { TABLE_BUILDERS } from '../../lib/export/buildTables';
+import { serializeCsv } from '../../lib/export/serializeCsv';
+import { describeModule } from '../../lib/modules/describeModule';
+import { getCurrentTimestamp, getToday } from '../../lib/timestamps';
+
+const ALL_DATES = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
+async function readDiary(connection) {
+  return {
+    profile: await getProfile(connection),
+    settings: await getSettings(connection),
+    modules: await listModules(connection),
+    entries: await listEntries(connection, ALL_DATES),
+    drafts: await listDrafts(connection, ALL_DATES),
+    findings: await queryFindings(connection, 'ORDER BY start_at, id'),
+    medicines: await listMedicines(connection),
+    doses: await listDoses(connection),
+  };
+}
+
+/**
+ * Builds the CSV text of every table from one snapshot of the diary.
+ * @returns {Promise<{tableName: string, rowCount: number, text: string}[]>}
+ */
+export async function buildCsvFiles({ database }, { t, formatter }) {
+  const diary = await database.read(readDiary);
+  const modules = diary.modules.map((module) => describeModule(module, t));
+  return Object.entries(TABLE_BUILDERS).map(([tableName, buildTable]) => {
+    const table = buildTable({ ...diary, modules, t, formatter });
+    return { tableName, rowCount: table.length - 1, text: serializeCsv(table) };
+  });
+}
+
+/**
+ * Writes one CSV file per table, then stores the time of the export.
+ * @returns {Promise<{tableName: string, rowCount: number, uri: string}[]>} Entries first.
+ */
+export async function exportCsv(services, presentation) {
+  const { database, files, clock } = services;
+  const exportedFiles = [];
+  for (const { text, ...csvFile } of await buildCsvFiles(services, presentation)) {
+    const fileName = `okapi-${csvFile.tableName}-${getToday(clock)}.csv`;
+    exportedFiles.push({ ...csvFile, uri: await files.writeText('exports', fileName, text) });
+  }
+  const lastExportAt = getCurrentTimestamp(clock);
+  await database.write((connection) => updateSettings(connection, { lastExportAt }));
+  return exportedFiles;
+}
