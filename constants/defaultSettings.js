@@ -7,6 +7,7 @@ export const DEFAULT_SETTINGS = {
   calendarModuleId: null,
   patientName: '',
   reportQuestions: [],
+  reportExclusions: { moduleIds: [], sectionIds: [] },
   isAppLockEnabled: false,
   wasReminderOffered: false,
   lastExportAt: null,

@@ -1,0 +1,9 @@
+/** Formats the amount of a dosage or dose: "500 mg". */
+export function formatAmount({ amount, unit }, formatter) {
+  return `${formatter.formatNumber(amount)} ${unit}`;
+}
+
+/** Formats the amount with the frequency in the user's words: "500 mg, twice a day". */
+export function formatDosage(dosage, formatter) {
+  return [formatAmount(dosage, formatter), dosage.frequency].filter(Boolean).join(', ');
+}
