@@ -1,3 +1,36 @@
-export function EpisodeDoses() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { DoseRow } from '../../components/medicines/DoseRow';
+import { ErrorState } from '../../components/ui/ErrorState';
+import { GroupRow } from '../../components/ui/GroupRow';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { listEpisodeDoses } from '../../db/doses';
+import { useQuery } from '../../hooks/useQuery';
+
+/** The doses recorded on a saved episode. */
+export function EpisodeDoses({ findingId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: doses = [], error, reload } = useQuery(listEpisodeDoses, findingId);
+  const openDose = (dose) => navigation.navigate('DoseEditor', { doseId: dose.id });
+
+  return (
+    <>
+      <SectionTitle>{t('medicines.doseTitle')}</SectionTitle>
+      {error && <ErrorState onRetry={reload} />}
+      {doses.map((dose) => (
+        <DoseRow key={dose.id} dose={dose} onPress={openDose} />
+      ))}
+      <RowGroup>
+        <GroupRow
+          icon="plus-circle-outline"
+          color="red"
+          label={t('medicines.recordDose')}
+          onPress={() => navigation.navigate('DoseEditor', { findingId })}
+        />
+      </RowGroup>
+    </>
+  );
 }

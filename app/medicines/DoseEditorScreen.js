@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '../../components/layout/QueryContent';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { NoMedicines } from '../../components/medicines/NoMedicines';
+import { getDose, listLatestDoses } from '../../db/doses';
+import { getFinding } from '../../db/findings';
+import { listMedicines } from '../../db/medicines';
+import { useQuery } from '../../hooks/useQuery';
+import { DoseEditor } from './DoseEditor';
+
+async function loadDoseEditor(connection, { doseId = null, findingId = null }) {
+  return {
+    dose: await getDose(connection, doseId),
+    episode: await getFinding(connection, findingId),
+    medicines: await listMedicines(connection),
+    latestDoses: await listLatestDoses(connection),
+  };
+}
+
+/** Route parameters: doseId to edit a dose, or findingId to record one on an episode. */
+export function DoseEditorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useQuery(loadDoseEditor, route.params ?? {});
+  const addMedicine = () => navigation.navigate('MedicineEditor');
+  return (
+    <Screen>
+      <StackHeader title={t('medicines.doseTitle')} />
+      <QueryContent query={query}>
+        {(data) =>
+          data.medicines.length === 0 ? (
+            <NoMedicines onAdd={addMedicine} />
+          ) : (
+            <DoseEditor {...data} onAddMedicine={addMedicine} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

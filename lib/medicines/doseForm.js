@@ -1,0 +1,72 @@
+import { createTimestamp, getDatePart, getTimePart } from '../timestamps';
+import { findDosageOnDate, isMedicineStopped } from './dosages';
+import { parseAmount } from './parseAmount';
+
+/**
+ * @typedef {object} DoseForm
+ * @property {string} medicineId
+ * @property {string} amount The typed text.
+ * @property {string} unit
+ * @property {string} date
+ * @property {string} time
+ * @property {string} lotNumber
+ */
+
+/**
+ * Returns the dose that one tap records: the amount last taken, or the amount that the user
+ * entered for the medicine if it has not been taken since that dosage began.
+ */
+export function getRepeatDose(medicine, latestDoses, date) {
+  const dosage = findDosageOnDate(medicine, date) ?? medicine.dosages.at(-1);
+  const latestDose = latestDoses.find((dose) => dose.medicineId === medicine.id);
+  const isLatestDoseCurrent = latestDose && getDatePart(latestDose.takenAt) > dosage.startDate;
+  const { amount, unit } = isLatestDoseCurrent ? latestDose : dosage;
+  return { medicineId: medicine.id, medicineName: medicine.name, amount, unit };
+}
+
+/** Lists the repeat dose of each medicine that is not stopped, most recently taken first. */
+export function listRepeatDoses(medicines, latestDoses, today) {
+  const takenMedicines = latestDoses.map((dose) =>
+    medicines.find((medicine) => medicine.id === dose.medicineId),
+  );
+  return [...new Set([...takenMedicines, ...medicines])]
+    .filter((medicine) => !isMedicineStopped(medicine, today))
+    .map((medicine) => getRepeatDose(medicine, latestDoses, today));
+}
+
+/** @returns {DoseForm} */
+export function createDoseForm({ medicineId, amount, unit, takenAt, lotNumber = '' }, formatter) {
+  return {
+    medicineId,
+    amount: formatter.formatNumber(amount),
+    unit,
+    date: getDatePart(takenAt),
+    time: getTimePart(takenAt),
+    lotNumber,
+  };
+}
+
+/**
+ * @param {DoseForm} form
+ * @param {object} context initialTakenAt is kept, with its UTC offset, unless its date or time was
+ *   edited.
+ * @returns {{errors: Record<string, {key: string}>} | {fields: object}}
+ */
+export function parseDoseForm(form, { initialTakenAt, now, timeZone, decimalSeparator }) {
+  const amount = parseAmount(form.amount, decimalSeparator);
+  const unit = form.unit.trim();
+  const takenAt = initialTakenAt.startsWith(`${form.date}T${form.time}`)
+    ? initialTakenAt
+    : createTimestamp(form.date, form.time, timeZone);
+
+  const errors = {};
+  if (amount.error) errors.amount = amount.error;
+  if (unit === '') errors.unit = { key: 'medicines.errors.unitRequired' };
+  if (Date.parse(takenAt) > now) errors.time = { key: 'medicines.errors.inFuture' };
+  if (Object.keys(errors).length > 0) return { errors };
+
+  const lotNumber = form.lotNumber.trim();
+  return {
+    fields: { medicineId: form.medicineId, amount: amount.value, unit, takenAt, lotNumber },
+  };
+}
