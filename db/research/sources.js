@@ -55,12 +55,13 @@ export async function listBatchCandidates(connection, batchId, limit) {
   return [...members, ...unbatched];
 }
 
-/** Lists the shared entries and findings, newest first. */
-export function listDatedSources(connection, limit) {
+/** Lists a page of the shared entries and findings, newest first. after is the last source. */
+export function listDatedSources(connection, { after, limit }) {
   return querySources(
     connection,
-    'WHERE date IS NOT NULL AND is_deleted = 0 ORDER BY date DESC, source_id DESC LIMIT ?',
-    [limit],
+    `WHERE (date, source_id) < (?, ?) AND is_deleted = 0
+     ORDER BY date DESC, source_id DESC LIMIT ?`,
+    [after?.date ?? '9999-12-31', after?.sourceId ?? '', limit],
   );
 }
 

@@ -7,10 +7,10 @@ import { createErrorResponse, createResearchRoutes } from './researchRoutes';
  * - loseRequest: it never reaches the routes.
  * - loseResponse: it takes effect, but the client gets no response.
  * - delayRequest: the client times out, and it takes effect in deliverDelayedRequests.
- * - delayResponse: it takes effect, and the response waits for the promise `until`.
+ * - delayResponse: it takes effect, and the response waits for `waitForRelease`.
  * - refuse: it is answered with `status`, and with Retry-After if retryAfterSeconds is set.
  * @typedef {{type: 'loseRequest' | 'loseResponse' | 'delayRequest'}
- *   | {type: 'delayResponse', until: Promise<unknown>}
+ *   | {type: 'delayResponse', waitForRelease: () => Promise<unknown>}
  *   | {type: 'refuse', status: number, retryAfterSeconds?: number}} Fault
  */
 
@@ -35,7 +35,7 @@ export function createResearchServer({ tutorials = [] } = {}) {
         return null;
       case 'delayResponse': {
         const response = routes.handleRequest(request);
-        await fault.until;
+        await fault.waitForRelease();
         return response;
       }
       case 'refuse':
