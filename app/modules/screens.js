@@ -1,1 +1,4 @@
-export const MODULES_SCREENS = {};
+import { ModuleEditorScreen } from './ModuleEditorScreen';
+import { ModuleSetupScreen } from './ModuleSetupScreen';
+
+export const MODULES_SCREENS = { ModuleSetup: ModuleSetupScreen, ModuleEditor: ModuleEditorScreen };

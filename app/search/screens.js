@@ -1,1 +1,3 @@
-export const SEARCH_SCREENS = {};
+import { SearchScreen } from './SearchScreen';
+
+export const SEARCH_SCREENS = { Search: SearchScreen };

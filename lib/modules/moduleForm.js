@@ -1,8 +1,9 @@
-import { SCALE_RANGE } from '../../constants/moduleCatalog';
+import { MODULE_CATALOG, SCALE_RANGE } from '../../constants/moduleCatalog';
 import { foldText } from '../foldText';
 import { toFieldInput } from '../values/fieldInput';
 import { parseNumber } from '../values/parseNumber';
 import { hasOptions } from './definitions';
+import { findKeyForUnit } from './units';
 
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_UNIT_LENGTH = 20;
@@ -25,7 +26,7 @@ export function appendOptionRow(options) {
   return [...options, { rowId, code: null, label: '' }];
 }
 
-export function formatBound(bound, formatter) {
+function formatBound(bound, formatter) {
   return toFieldInput({ fieldType: 'number' }, bound, formatter) ?? '';
 }
 
@@ -46,6 +47,22 @@ export function createModuleForm(module, formatter) {
     min: isNumber ? formatBound(module.min, formatter) : '',
     max: isNumber ? formatBound(module.max, formatter) : '',
     options,
+  };
+}
+
+/**
+ * Merges changes into the form of the module with key. A switch to another catalog unit also
+ * switches to that unit's range, since 30 to 45 would refuse every temperature in °F.
+ */
+export function changeModuleForm(form, changes, key, formatter) {
+  const unitKey = findKeyForUnit(key, changes.unit);
+  if (!unitKey || unitKey === findKeyForUnit(key, form.unit)) return { ...form, ...changes };
+  const { min, max } = MODULE_CATALOG[unitKey];
+  return {
+    ...form,
+    ...changes,
+    min: formatBound(min, formatter),
+    max: formatBound(max, formatter),
   };
 }
 

@@ -36,3 +36,9 @@ export function findKeyForUnit(key, unit) {
   const hasUnit = (candidateKey) => foldText(MODULE_CATALOG[candidateKey].unit) === foldText(unit);
   return [key, siblingKey].find(hasUnit) ?? null;
 }
+
+/** Lists the catalog's units for the measurement of key, which is empty without a sibling. */
+export function listCatalogUnits(key) {
+  const siblingKey = getSiblingKey(key);
+  return siblingKey ? [key, siblingKey].sort().map((unitKey) => MODULE_CATALOG[unitKey].unit) : [];
+}

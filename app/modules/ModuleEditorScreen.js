@@ -1,0 +1,86 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Footer } from '../../components/layout/Footer';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { FieldTypeChoice } from '../../components/modules/FieldTypeChoice';
+import { NumberSettings } from '../../components/modules/NumberSettings';
+import { OptionSettings } from '../../components/modules/OptionSettings';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { TextField } from '../../components/ui/TextField';
+import { hasDifferentMeasure, hasOptions } from '../../lib/modules/definitions';
+import { MAX_LABEL_LENGTH } from '../../lib/modules/moduleForm';
+import { listCatalogUnits } from '../../lib/modules/units';
+import { useModuleEditor } from './useModuleEditor';
+
+export function ModuleEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const labelInputRef = useRef(null);
+  const editor = useModuleEditor(route.params);
+  const { original, form, values, errors, isUsed, changeForm } = editor;
+
+  function handleDone() {
+    // Focusing scrolls the name, and so its error, into view.
+    if (form.label.trim() === '') labelInputRef.current.focus();
+    editor.submitForm();
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t(original ? 'setup.editor.editTitle' : 'setup.editor.newTitle')} />
+      <ScrollContent contentContainerStyle={styles.content}>
+        <TextField
+          ref={labelInputRef}
+          label={t('setup.editor.label')}
+          placeholder={t('setup.editor.labelPlaceholder')}
+          value={form.label}
+          error={errors.label}
+          onChangeText={(label) => changeForm({ label })}
+          maxLength={MAX_LABEL_LENGTH}
+        />
+        <FieldTypeChoice
+          value={form.fieldType}
+          onChange={(fieldType) => changeForm({ fieldType })}
+        />
+        {form.fieldType === 'number' && (
+          <NumberSettings
+            form={form}
+            catalogUnits={listCatalogUnits(original?.key)}
+            errors={errors}
+            onChange={changeForm}
+          />
+        )}
+        {hasOptions(form.fieldType) && (
+          <OptionSettings
+            options={form.options}
+            hint={isUsed ? t('setup.editor.optionsHint') : null}
+            error={errors.options}
+            onChange={(options) => changeForm({ options })}
+          />
+        )}
+        {isUsed && values && hasDifferentMeasure(original, values) && (
+          <Banner isAlert message={t('setup.editor.replacement')} />
+        )}
+        {editor.canDelete && (
+          <Button
+            variant="outline"
+            icon="trash-can-outline"
+            label={t('setup.editor.delete')}
+            onPress={editor.deleteModule}
+          />
+        )}
+      </ScrollContent>
+      <Footer>
+        <Button label={t('common.done')} onPress={handleDone} />
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 18 },
+});

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../components/layout/Screen';
+import { SearchHeader } from '../../components/search/SearchHeader';
+import { Chip } from '../../components/ui/Chip';
+import { PAGE_PADDING } from '../../constants/theme';
+import { SearchResults } from './SearchResults';
+
+const SCOPES = ['all', 'entries', 'findings'];
+
+export function SearchScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [selectedScope, setSelectedScope] = useState(route.params?.scope ?? 'all');
+  return (
+    <Screen>
+      <SearchHeader
+        value={searchText}
+        onChange={setSearchText}
+        onBack={() => navigation.goBack()}
+      />
+      <View role="radiogroup" aria-label={t('search.scope.label')} style={styles.scopes}>
+        {SCOPES.map((scope) => (
+          <Chip
+            key={scope}
+            label={t(`search.scope.${scope}`)}
+            isSelected={scope === selectedScope}
+            onPress={() => setSelectedScope(scope)}
+          />
+        ))}
+      </View>
+      <SearchResults
+        searchText={searchText}
+        scope={selectedScope}
+        onSearchAll={() => setSelectedScope('all')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scopes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    paddingHorizontal: PAGE_PADDING,
+    paddingVertical: 4,
+  },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { CARD_GAP } from '../../constants/theme';
+import { MAX_UNIT_LENGTH } from '../../lib/modules/moduleForm';
+import { FieldRow } from '../ui/FieldRow';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+// The numeric keypad of iOS has no minus sign.
+const BOUND_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+/** @param {{catalogUnits: string[], errors: Record<string, string>}} props */
+export function NumberSettings({ form, catalogUnits, errors, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.fields}>
+      <TextField
+        label={t('setup.editor.unit')}
+        placeholder={t('setup.editor.optional')}
+        value={form.unit}
+        onChangeText={(unit) => onChange({ unit })}
+        maxLength={MAX_UNIT_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {catalogUnits.length > 0 && (
+        <SegmentedControl
+          label={t('setup.editor.commonUnits')}
+          options={catalogUnits.map((unit) => ({ value: unit, label: unit }))}
+          value={form.unit}
+          onChange={(unit) => onChange({ unit })}
+        />
+      )}
+      <FieldRow>
+        {['min', 'max'].map((name) => (
+          <TextField
+            key={name}
+            label={t(`setup.editor.${name}`)}
+            placeholder={t('setup.editor.optional')}
+            value={form[name]}
+            error={errors[name]}
+            onChangeText={(text) => onChange({ [name]: text })}
+            keyboardType={BOUND_KEYBOARD_TYPE}
+            autoCorrect={false}
+          />
+        ))}
+      </FieldRow>
+      <Text variant="caption" color="secondaryText">
+        {t('setup.editor.rangeHint')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: CARD_GAP },
+});
