@@ -1,0 +1,95 @@
+import { createPeriod } from './createPeriod';
+import { isEpisodeModule, listDayStates } from './dayStates';
+import { listLabSeries } from './listLabSeries';
+import { getPrecedingRange } from './ranges';
+import { listEpisodeMonths, summarizeEpisodes } from './summarizeEpisodes';
+import { listCurrentMedicines, listMedicineChanges } from './summarizeMedicines';
+import { summarizeModules } from './summarizeModules';
+
+const MIN_DAYS_FOR_MONTHLY_BARS = 90;
+
+/**
+ * @typedef {object} Records
+ * @property {import('./ranges').DateRange} range
+ * @property {string} currentTimestamp
+ * @property {object[]} modules Described modules of both scopes, in display order.
+ * @property {object[]} entries Of range and of the preceding range, oldest first.
+ * @property {object[]} findings Of range and of the preceding range, oldest first.
+ * @property {string[]} draftDates
+ * @property {object[]} medicines
+ * @property {Record<string, number>} doseCounts
+ */
+
+/** @typedef {ReturnType<typeof evaluateRecords>} Evaluation */
+
+function evaluatePrecedingPeriod(records) {
+  const period = createPeriod(records, getPrecedingRange(records.range), records.currentTimestamp);
+  const dayStates = listDayStates(period, records.modules);
+  if (dayStates.every((state) => state === 'unrecorded')) return null;
+  return {
+    range: period.range,
+    recordedDayCount: period.days.length,
+    episodes: summarizeEpisodes(period, dayStates, records.modules),
+  };
+}
+
+function getMonthlyEpisodes(period, dayStates, episodes) {
+  if (period.dayCount < MIN_DAYS_FOR_MONTHLY_BARS || episodes.episodeDayCount === 0) return null;
+  return {
+    figure: episodes.episodeCount ? 'episodeCount' : 'episodeDayCount',
+    months: listEpisodeMonths(period, dayStates),
+  };
+}
+
+function summarizeEpisodeDetails(period, modules) {
+  const records = period.events
+    .filter(({ dayIndex, finding }) => finding.type === 'episode' && dayIndex >= 0)
+    .map(({ dayIndex, finding }) => ({ dayIndex, values: finding.values }));
+  const detailModules = modules.filter((module) => module.scope === 'episode');
+  return summarizeModules(detailModules, records);
+}
+
+function countUnsavedDrafts({ draftDates, entries }) {
+  const savedDates = new Set(entries.map((entry) => entry.date));
+  return draftDates.filter((date) => !savedDates.has(date)).length;
+}
+
+/**
+ * Computes every figure that the Evaluation tab and the report show.
+ * @param {Records} records
+ */
+export function evaluateRecords(records) {
+  const { range, modules, medicines, doseCounts, currentTimestamp } = records;
+  const period = createPeriod(records, range, currentTimestamp);
+  const dayStates = listDayStates(period, modules);
+  const episodes = summarizeEpisodes(period, dayStates, modules);
+  const preceding = evaluatePrecedingPeriod(records);
+  const dailyModules = modules.filter((module) => module.scope === 'daily');
+  const moduleSummaries = summarizeModules(dailyModules, period.days);
+  // Without any of these, "0 episodes" would be a claim about something that is not recorded.
+  const tracksEpisodes =
+    episodes.episodeDayCount > 0 ||
+    preceding?.episodes.episodeDayCount > 0 ||
+    moduleSummaries.some(({ module }) => isEpisodeModule(module));
+
+  return {
+    range,
+    dayCount: period.dayCount,
+    isEmpty: moduleSummaries.length === 0 && period.events.length === 0,
+    recordedDayCount: period.days.length,
+    unsavedDraftCount: countUnsavedDrafts(records),
+    dayStates,
+    episodes: tracksEpisodes ? episodes : null,
+    preceding,
+    monthlyEpisodes: getMonthlyEpisodes(period, dayStates, episodes),
+    moduleSummaries,
+    detailSummaries: summarizeEpisodeDetails(period, modules),
+    labSeries: listLabSeries(period),
+    currentMedicines: listCurrentMedicines(medicines, doseCounts, range.endDate),
+    medicineChanges: listMedicineChanges(medicines, range),
+    findings: period.events.map((event) => event.finding).reverse(),
+    notes: period.days
+      .filter((day) => day.note !== '')
+      .map(({ dayIndex, note }) => ({ dayIndex, value: note })),
+  };
+}
