@@ -77,6 +77,7 @@ export function evaluateRecords(records) {
     dayCount: period.dayCount,
     isEmpty: moduleSummaries.length === 0 && period.events.length === 0,
     recordedDayCount: period.days.length,
+    recordedDayIndexes: period.days.map((day) => day.dayIndex),
     unsavedDraftCount: countUnsavedDrafts(records),
     dayStates,
     episodes: tracksEpisodes ? episodes : null,

@@ -1,0 +1,98 @@
+import { addDays } from '../dates';
+import { formatDosage } from '../medicines/formatDosage';
+import { formatValue } from '../values/formatValue';
+
+/** @typedef {{t: Function, formatter: object}} Localization */
+
+const EPISODE_FIGURES = [
+  'episodeCount',
+  'episodeDayCount',
+  'freeDayCount',
+  'longestFreeRun',
+  'medianDuration',
+  'treatedCount',
+];
+
+function formatFigure(figure, value, { t, formatter }) {
+  if (value === null) return '–';
+  if (figure === 'medianDuration') return formatter.formatDuration(value);
+  if (figure === 'longestFreeRun') return t('evaluation.dayCount', { count: value });
+  return formatter.formatNumber(value);
+}
+
+/**
+ * Lists the episode figures that the records determine, as text.
+ * @returns {{id: string, label: string, value: string, precedingValue: string | null,
+ *   isTally: boolean}[]} precedingValue is null without a preceding period.
+ */
+export function listEpisodeFigures({ episodes, preceding }, localization) {
+  if (episodes === null) return [];
+  const figures = EPISODE_FIGURES.map((id) => ({
+    id,
+    label: localization.t(`evaluation.figures.${id}`),
+    isTally: false,
+    getValue: (summary) => summary[id],
+  }));
+  const tallies = episodes.tallies.map(({ module }, index) => ({
+    id: module.id,
+    label: localization.t('evaluation.figures.tally', { label: module.label }),
+    isTally: true,
+    getValue: (summary) => summary.tallies[index].total,
+  }));
+  return [...figures, ...tallies]
+    .filter(({ getValue }) => getValue(episodes) !== null)
+    .map(({ getValue, ...figure }) => ({
+      ...figure,
+      value: formatFigure(figure.id, getValue(episodes), localization),
+      precedingValue:
+        preceding && formatFigure(figure.id, getValue(preceding.episodes), localization),
+    }));
+}
+
+/** Formats "75 of 86 days". */
+export function formatRecordedDays(recordedDayCount, dayCount, t) {
+  return t('evaluation.recordedDays', { recordedDayCount, count: dayCount });
+}
+
+/** Rounds a mean to whole minutes, to one decimal, or below 1 to two significant digits. */
+function roundMean({ module, mean }) {
+  if (module.fieldType === 'duration') return Math.round(mean);
+  return Number(module.isInteger || Math.abs(mean) >= 1 ? mean.toFixed(1) : mean.toPrecision(2));
+}
+
+/** Formats the min, mean and max of a numeric summary, with their unit. */
+export function formatStatistics(summary, { t, formatter }) {
+  const formatStatistic = (value) => formatValue(summary.module, value, formatter, t);
+  return {
+    min: formatStatistic(summary.min),
+    mean: formatStatistic(roundMean(summary)),
+    max: formatStatistic(summary.max),
+  };
+}
+
+/** Formats the number of answers: days for a daily module, answers for an episode detail. */
+export function formatAnswerCount({ module, points }, t) {
+  const key = module.scope === 'daily' ? 'evaluation.dayCount' : 'evaluation.answerCount';
+  return t(key, { count: points.length });
+}
+
+/** @returns {{value: boolean | string, label: string, count: number}[]} */
+export function listLabeledCounts({ module, counts }, { t, formatter }) {
+  return counts.map(({ value, count }) => ({
+    value,
+    label: formatValue(module, module.fieldType === 'multichoice' ? [value] : value, formatter, t),
+    count,
+  }));
+}
+
+export function formatDay(range, dayIndex, formatter) {
+  return formatter.formatDate(addDays(range.startDate, dayIndex), 'medium');
+}
+
+/** @param {import('./summarizeMedicines').MedicineChange} change */
+export function formatMedicineChange({ type, dosage, previousDosage }, { t, formatter }) {
+  return t(`evaluation.medicineChanges.${type}`, {
+    dosage: formatDosage(dosage, formatter),
+    previousDosage: previousDosage && formatDosage(previousDosage, formatter),
+  });
+}

@@ -1,0 +1,88 @@
+import { sum } from 'd3-array';
+import { fitTables } from './fitTables';
+import { html } from './html';
+import { SUMMARY_PAGE_HEIGHTS } from './layout';
+import {
+  createEpisodeFigures,
+  createFootnote,
+  createHeader,
+  createMonthlyBars,
+  createStrip,
+} from './summaryBlocks';
+import {
+  createChangeTable,
+  createLabTable,
+  createMedicineTable,
+  createQuestionTable,
+  createSymptomTable,
+} from './summaryTables';
+import { renderTable } from './table';
+
+const hasRows = (table) => table.rows.length > 0;
+
+function renderFittingRows(table, rowCount, t) {
+  const omittedCount = table.rows.length - rowCount;
+  const footer =
+    omittedCount > 0 && html`<p class="strong">${t('report.more', { count: omittedCount })}</p>`;
+  return renderTable({ ...table, rows: table.rows.slice(0, rowCount) }, footer);
+}
+
+function renderOmittedRows(table, rowCount, t) {
+  const title = t('report.continued', { title: table.title });
+  return renderTable({ ...table, title, rows: table.rows.slice(rowCount) });
+}
+
+/** Beside episode figures, symptoms only fill spare room. The statistics table has them all. */
+function renderSpareSymptoms(symptomTable, availableHeight) {
+  const [rowCount] = fitTables([symptomTable], availableHeight).rowCounts;
+  return renderTable({ ...symptomTable, rows: symptomTable.rows.slice(0, rowCount) });
+}
+
+/**
+ * Fills page 1 up to the height of the paper.
+ * @param {import('./buildReportHtml').Report} report
+ * @returns {{page: object, overflow: object[]}} overflow is the markup that opens page 2.
+ */
+export function renderSummaryPage(report, localization) {
+  const { evaluation, paperSize, hasSection } = report;
+  const { t } = localization;
+  const header = createHeader(report, localization);
+  const figures = createEpisodeFigures(evaluation, localization);
+  const strip = createStrip(evaluation, localization);
+  const footnote = createFootnote(t);
+  const fixedHeight = sum([header, figures, strip, footnote], (block) => block?.height);
+
+  const symptomTables = hasSection('statistics')
+    ? [createSymptomTable(evaluation, localization)].filter(hasRows)
+    : [];
+  const leadsWithSymptoms = !evaluation.episodes?.episodeDayCount;
+  const tables = [
+    ...(leadsWithSymptoms ? symptomTables : []),
+    createMedicineTable(evaluation, localization),
+    createChangeTable(evaluation, localization),
+    createLabTable(evaluation, localization),
+    createQuestionTable(report.questions, t),
+  ].filter(hasRows);
+  const { rowCounts, remainingHeight } = fitTables(
+    tables,
+    SUMMARY_PAGE_HEIGHTS[paperSize] - fixedHeight,
+  );
+
+  const hasBars = evaluation.monthlyEpisodes !== null && hasSection('charts');
+  const bars = hasBars ? createMonthlyBars(evaluation, localization) : null;
+  const fittingBars = bars?.height <= remainingHeight ? bars : null;
+  const spareHeight = remainingHeight - (fittingBars?.height ?? 0);
+
+  return {
+    page: html`<div class="summary">
+      ${[header, figures, strip, fittingBars].map((block) => block?.markup)}
+      ${!leadsWithSymptoms && symptomTables.map((table) => renderSpareSymptoms(table, spareHeight))}
+      ${tables.map((table, index) => renderFittingRows(table, rowCounts[index], t))}
+      ${footnote.markup}
+    </div>`,
+    overflow: [
+      ...tables.map((table, index) => renderOmittedRows(table, rowCounts[index], t)),
+      fittingBars ? null : bars?.markup,
+    ],
+  };
+}
