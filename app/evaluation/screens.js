@@ -1,1 +1,3 @@
-export const EVALUATION_SCREENS = {};
+import { ReportScreen } from './ReportScreen';
+
+export const EVALUATION_SCREENS = { Report: ReportScreen };

@@ -31,7 +31,9 @@ export function createDayStrip(timeline, size, { formatter }) {
   return {
     ...size,
     paths: mergePaths({
-      baseline: [createSegmentPath(frame.left, frame.bottom - 0.5, frame.right, frame.bottom - 0.5)],
+      baseline: [
+        createSegmentPath(frame.left, frame.bottom - 0.5, frame.right, frame.bottom - 0.5),
+      ],
       freeDay: drawDays('free', freeDayTop),
       episodeDay: drawDays('episode', frame.top),
       changeMarker: createChangeMarks(timeline, dateAxis, frame).changeMarker,

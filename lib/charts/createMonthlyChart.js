@@ -50,7 +50,9 @@ export function createMonthlyChart({ figure, months }, size, { formatter }) {
       grid: gridLines,
       bar: bars
         .filter(({ month }) => month[figure] > 0)
-        .map(({ x, y }) => createRectanglePath(x - halfBarWidth, y, x + halfBarWidth, frame.bottom)),
+        .map(({ x, y }) =>
+          createRectanglePath(x - halfBarWidth, y, x + halfBarWidth, frame.bottom),
+        ),
     }),
     labels: [...labels, ...monthLabels, ...countLabels],
   };

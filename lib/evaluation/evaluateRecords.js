@@ -1,3 +1,4 @@
+import { describeModule } from '../modules/describeModule';
 import { createPeriod } from './createPeriod';
 import { isEpisodeModule, listDayStates } from './dayStates';
 import { listLabSeries } from './listLabSeries';
@@ -11,8 +12,7 @@ const MIN_DAYS_FOR_MONTHLY_BARS = 90;
 /**
  * @typedef {object} Records
  * @property {import('./ranges').DateRange} range
- * @property {string} currentTimestamp
- * @property {object[]} modules Described modules of both scopes, in display order.
+ * @property {object[]} modules Of both scopes, in display order.
  * @property {object[]} entries Of range and of the preceding range, oldest first.
  * @property {object[]} findings Of range and of the preceding range, oldest first.
  * @property {string[]} draftDates
@@ -22,14 +22,14 @@ const MIN_DAYS_FOR_MONTHLY_BARS = 90;
 
 /** @typedef {ReturnType<typeof evaluateRecords>} Evaluation */
 
-function evaluatePrecedingPeriod(records) {
-  const period = createPeriod(records, getPrecedingRange(records.range), records.currentTimestamp);
-  const dayStates = listDayStates(period, records.modules);
+function evaluatePrecedingPeriod(records, modules, currentTimestamp) {
+  const period = createPeriod(records, getPrecedingRange(records.range), currentTimestamp);
+  const dayStates = listDayStates(period, modules);
   if (dayStates.every((state) => state === 'unrecorded')) return null;
   return {
     range: period.range,
     recordedDayCount: period.days.length,
-    episodes: summarizeEpisodes(period, dayStates, records.modules),
+    episodes: summarizeEpisodes(period, dayStates, modules),
   };
 }
 
@@ -58,12 +58,13 @@ function countUnsavedDrafts({ draftDates, entries }) {
  * Computes every figure that the Evaluation tab and the report show.
  * @param {Records} records
  */
-export function evaluateRecords(records) {
-  const { range, modules, medicines, doseCounts, currentTimestamp } = records;
+export function evaluateRecords(records, currentTimestamp, t) {
+  const { range, medicines, doseCounts } = records;
+  const modules = records.modules.map((module) => describeModule(module, t));
   const period = createPeriod(records, range, currentTimestamp);
   const dayStates = listDayStates(period, modules);
   const episodes = summarizeEpisodes(period, dayStates, modules);
-  const preceding = evaluatePrecedingPeriod(records);
+  const preceding = evaluatePrecedingPeriod(records, modules, currentTimestamp);
   const dailyModules = modules.filter((module) => module.scope === 'daily');
   const moduleSummaries = summarizeModules(dailyModules, period.days);
   // Without any of these, "0 episodes" would be a claim about something that is not recorded.

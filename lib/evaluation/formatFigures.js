@@ -1,8 +1,14 @@
 import { addDays } from '../dates';
+import { formatFindingDuration } from '../findings/formatFindingDuration';
+import { formatLabValue } from '../labs/formatLabValue';
 import { formatDosage } from '../medicines/formatDosage';
 import { formatValue } from '../values/formatValue';
+import { isOutOfRange } from './listLabSeries';
+import { formatRange } from './ranges';
 
 /** @typedef {{t: Function, formatter: object}} Localization */
+
+export const FLAG_ARROWS = { above: '↑', below: '↓' };
 
 const EPISODE_FIGURES = [
   'episodeCount',
@@ -15,7 +21,8 @@ const EPISODE_FIGURES = [
 
 function formatFigure(figure, value, { t, formatter }) {
   if (value === null) return '–';
-  if (figure === 'medianDuration') return formatter.formatDuration(value);
+  if (figure === 'medianDuration')
+    return formatFindingDuration(Math.round(value * 60), formatter, t);
   if (figure === 'longestFreeRun') return t('evaluation.dayCount', { count: value });
   return formatter.formatNumber(value);
 }
@@ -52,6 +59,13 @@ export function listEpisodeFigures({ episodes, preceding }, localization) {
 /** Formats "75 of 86 days". */
 export function formatRecordedDays(recordedDayCount, dayCount, t) {
   return t('evaluation.recordedDays', { recordedDayCount, count: dayCount });
+}
+
+export function formatPrecedingPeriod({ preceding, dayCount }, { t, formatter }) {
+  return t('evaluation.precedingPeriod', {
+    range: formatRange(preceding.range, formatter),
+    recordedDays: formatRecordedDays(preceding.recordedDayCount, dayCount, t),
+  });
 }
 
 /** Rounds a mean to whole minutes, to one decimal, or below 1 to two significant digits. */
@@ -95,4 +109,11 @@ export function formatMedicineChange({ type, dosage, previousDosage }, { t, form
     dosage: formatDosage(dosage, formatter),
     previousDosage: previousDosage && formatDosage(previousDosage, formatter),
   });
+}
+
+/** Formats a flagged lab value as "12 mg/L ↑ Above range", so that it needs no color. */
+export function formatFlaggedLabValue(labPoint, { t, formatter }) {
+  const text = formatLabValue(labPoint, formatter);
+  if (!isOutOfRange(labPoint)) return text;
+  return `${text} ${FLAG_ARROWS[labPoint.flag]} ${t(`labs.flags.${labPoint.flag}`)}`;
 }

@@ -45,7 +45,7 @@ export function buildReportHtml(input, localization) {
 
   return String(
     html`<!doctype html>
-      <html lang="${t('report.languageCode')}">
+      <html lang="${formatter.language}">
         <head>
           <meta charset="utf-8" />
           <title>${t('report.title')}, ${formatRange(evaluation.range, formatter)}</title>

@@ -1,11 +1,15 @@
 import { createLabChart } from '../charts/createLabChart';
 import { createModuleChart } from '../charts/createModuleChart';
 import { listLegendItems } from '../charts/legend';
-import { formatAnswerCount, formatStatistics } from '../evaluation/formatFigures';
+import {
+  formatAnswerCount,
+  formatFlaggedLabValue,
+  formatStatistics,
+} from '../evaluation/formatFigures';
 import { html } from './html';
 import { CONTENT_WIDTH } from './layout';
 import { renderChart, renderLegend } from './renderChart';
-import { formatFlaggedLabValue, formatModuleTitle } from './summaryTables';
+import { formatModuleTitle } from './summaryTables';
 import { renderSection } from './table';
 
 const CHART_SIZE = { width: CONTENT_WIDTH, height: 108, fontSize: 10 };
@@ -46,7 +50,7 @@ function createLabFigure(series, evaluation, localization) {
   const value = formatFlaggedLabValue(series.latest, localization);
   return {
     title: appendUnit(series.name, series.unit),
-    caption: localization.t('report.labCaption', { value, count: series.points.length }),
+    caption: localization.t('report.labCaption', { value, valueCount: series.points.length }),
     chart: createLabChart(series, evaluation, CHART_SIZE, localization),
   };
 }

@@ -1,11 +1,13 @@
 import { groups } from 'd3-array';
+import { formatFlaggedLabValue } from '../evaluation/formatFigures';
 import { isOutOfRange } from '../evaluation/listLabSeries';
+import { countSecondsBetween } from '../findings/findingTimes';
+import { formatFindingDuration } from '../findings/formatFindingDuration';
 import { formatLabRange } from '../labs/formatLabValue';
 import { getLabFlag } from '../labs/getLabFlag';
-import { countMinutesBetween, getDatePart, getTimePart } from '../timestamps';
+import { getDatePart, getTimePart } from '../timestamps';
 import { formatValue } from '../values/formatValue';
 import { html } from './html';
-import { formatFlaggedLabValue } from './summaryTables';
 import { renderTable } from './table';
 
 const MAX_FINDINGS_IN_FULL = 60;
@@ -18,7 +20,7 @@ function listFacts(finding, { t, formatter }) {
   const { episodeCount, startAt, endAt, isOngoing, severity, doseCount } = finding;
   return [
     episodeCount > 1 && `×${episodeCount}`,
-    endAt !== null && formatter.formatDuration(countMinutesBetween(startAt, endAt)),
+    endAt !== null && formatFindingDuration(countSecondsBetween(startAt, endAt), formatter, t),
     isOngoing && t('report.finding.ongoing'),
     severity !== null && t('report.finding.severity', { severity }),
     doseCount > 0 && t('report.finding.treated'),
@@ -42,7 +44,8 @@ function createFullRow(finding, detailModules, localization) {
   const details = detailModules
     .filter((module) => finding.values[module.id] !== undefined)
     .map(
-      (module) => `${module.label}: ${formatValue(module, finding.values[module.id], formatter, t)}`,
+      (module) =>
+        `${module.label}: ${formatValue(module, finding.values[module.id], formatter, t)}`,
     );
   const markup = html`<p><b>${finding.title}</b> <span class="muted">${facts.join(' · ')}</span></p>
     <p>${details.join(' · ')}</p>
@@ -63,10 +66,12 @@ function renderCompactFinding(finding, localization) {
 
 /** Creates one row for the findings of one date, which names each distinct title once. */
 function createCompactRow([date, findings], localization) {
-  const lines = groups([...findings].reverse(), (finding) => finding.title).map(([title, group]) => {
-    const parts = group.map((finding) => renderCompactFinding(finding, localization));
-    return html`<p><b>${title}</b> ${joinMarkup(parts, ' · ')}</p>`;
-  });
+  const lines = groups([...findings].reverse(), (finding) => finding.title).map(
+    ([title, group]) => {
+      const parts = group.map((finding) => renderCompactFinding(finding, localization));
+      return html`<p><b>${title}</b> ${joinMarkup(parts, ' · ')}</p>`;
+    },
+  );
   return [
     { text: localization.formatter.formatDate(date, 'medium'), className: 'compact' },
     { markup: lines, className: 'compact' },
@@ -75,7 +80,7 @@ function createCompactRow([date, findings], localization) {
 
 export function renderFindings({ findings, detailSummaries }, localization) {
   const { t } = localization;
-  const title = t('report.findings', { count: findings.length });
+  const title = t('report.findings', { findingCount: findings.length });
   if (findings.length <= MAX_FINDINGS_IN_FULL) {
     const detailModules = detailSummaries.map((summary) => summary.module);
     const rows = findings.map((finding) => createFullRow(finding, detailModules, localization));

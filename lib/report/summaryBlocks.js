@@ -2,7 +2,11 @@ import { max, sum } from 'd3-array';
 import { createDayStrip } from '../charts/createDayStrip';
 import { createMonthlyChart } from '../charts/createMonthlyChart';
 import { listStripLegendItems } from '../charts/legend';
-import { formatRecordedDays, listEpisodeFigures } from '../evaluation/formatFigures';
+import {
+  formatPrecedingPeriod,
+  formatRecordedDays,
+  listEpisodeFigures,
+} from '../evaluation/formatFigures';
 import { formatRange } from '../evaluation/ranges';
 import { html } from './html';
 import { CONTENT_WIDTH, estimateLineCount, HEADING_HEIGHT, LINE_HEIGHT } from './layout';
@@ -42,7 +46,7 @@ export function createHeader({ evaluation, patientName, conditionLabel, today },
   const drafts =
     unsavedDraftCount > 0 ? ` (${t('report.draftCount', { count: unsavedDraftCount })})` : '';
   const rows = [
-    ['patient', patientName.trim()],
+    ['patient', patientName],
     ['condition', conditionLabel],
     ['period', formatRange(range, formatter)],
     ['recorded', formatRecordedDays(recordedDayCount, dayCount, t) + drafts],
@@ -99,15 +103,6 @@ function createTallyLine(figure, t) {
   };
 }
 
-function createPrecedingLine({ preceding, dayCount }, { t, formatter }) {
-  return createSmallPrint(
-    t('evaluation.precedingPeriod', {
-      range: formatRange(preceding.range, formatter),
-      recordedDays: formatRecordedDays(preceding.recordedDayCount, dayCount, t),
-    }),
-  );
-}
-
 /** @returns {Block | null} null if there is no episode figure. */
 export function createEpisodeFigures(evaluation, localization) {
   const { t } = localization;
@@ -117,7 +112,9 @@ export function createEpisodeFigures(evaluation, localization) {
   return createSection(t('evaluation.episodes'), [
     createTiles(tileFigures, t),
     ...figures.filter((figure) => figure.isTally).map((figure) => createTallyLine(figure, t)),
-    ...(evaluation.preceding ? [createPrecedingLine(evaluation, localization)] : []),
+    ...(evaluation.preceding
+      ? [createSmallPrint(formatPrecedingPeriod(evaluation, localization))]
+      : []),
   ]);
 }
 

@@ -1,5 +1,10 @@
 import { createModuleChart } from '../charts/createModuleChart';
-import { formatMedicineChange, formatStatistics } from '../evaluation/formatFigures';
+import {
+  FLAG_ARROWS,
+  formatFlaggedLabValue,
+  formatMedicineChange,
+  formatStatistics,
+} from '../evaluation/formatFigures';
 import { isOutOfRange } from '../evaluation/listLabSeries';
 import { formatLabRange, formatLabValue } from '../labs/formatLabValue';
 import { formatDosage } from '../medicines/formatDosage';
@@ -8,7 +13,6 @@ import { renderChart } from './renderChart';
 const MAX_SYMPTOM_COUNT = 5;
 const SPARKLINE_SIZE = { width: 180, height: 24, fontSize: 0 };
 const SPARKLINE_ROLES = ['episodeShade', 'spread', 'line', 'dot'];
-const FLAG_ARROWS = { above: '↑', below: '↓' };
 
 function createSparklineCell(summary, evaluation, localization) {
   const chart = createModuleChart(summary, evaluation, SPARKLINE_SIZE, localization);
@@ -75,13 +79,6 @@ export function createChangeTable({ medicineChanges }, localization) {
   };
 }
 
-/** Formats a flagged lab value as "12 mg/L ↑ Above range", so that it needs no color. */
-export function formatFlaggedLabValue(labPoint, { t, formatter }) {
-  const text = formatLabValue(labPoint, formatter);
-  if (!isOutOfRange(labPoint)) return text;
-  return `${text} ${FLAG_ARROWS[labPoint.flag]} ${t(`labs.flags.${labPoint.flag}`)}`;
-}
-
 function formatPreviousValue(previous, formatter) {
   if (previous === null) return '–';
   const arrow = isOutOfRange(previous) ? ` ${FLAG_ARROWS[previous.flag]}` : '';
@@ -114,8 +111,9 @@ export function createQuestionTable(questions, t) {
   return {
     title: t('report.questions'),
     columnWidths: [22, 628],
-    rows: questions
-      .filter((question) => question.trim() !== '')
-      .map((question, index) => [{ text: `${index + 1}.`, className: 'strong' }, question]),
+    rows: questions.map((question, index) => [
+      { text: `${index + 1}.`, className: 'strong' },
+      question,
+    ]),
   };
 }
