@@ -13,7 +13,8 @@ const ALLOWED_IMPORTS = {
   context: ['constants'],
   actions: ['db', 'lib', 'constants', 'i18n'],
   db: ['lib', 'constants'],
-  device: ['api', 'lib', 'constants'],
+  // The iOS date picker is presented in the app's own sheet.
+  device: ['api', 'components', 'context', 'lib', 'constants'],
   api: ['constants'],
   lib: ['constants'],
   i18n: ['constants', 'assets'],

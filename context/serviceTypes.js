@@ -12,6 +12,8 @@
  * @property {{getLocale: () => Locale}} locale
  * @property {Lifecycle} lifecycle
  * @property {{version: string}} appInfo
+ * @property {{setColorScheme: (scheme: 'system' | 'light' | 'dark') => void}} appearance Sets the
+ *   theme of native dialogs, pickers and the keyboard.
  * @property {{hide: () => void}} splashScreen
  * @property {{signalSelection: () => void, signalSuccess: () => void}} haptics
  * @property {{choose: (dialog: Dialog) => Promise<string | null>}} dialogs Resolves with the id of
@@ -95,9 +97,9 @@
  * @property {(directory: DirectoryName) => Promise<string[]>} list Returns file names.
  * @property {(directory: DirectoryName, name: string) => Promise<void>} remove Ignores a missing file.
  * @property {(directory: DirectoryName) => Promise<void>} clear
- * @property {() => Promise<void>} clearCache Removes exports and all temporary files.
+ * @property {() => Promise<void>} clearCache Removes exports, videos and all temporary files.
  * @property {(uri: string) => Promise<FileReader>} openReader
- * @property {(uri: string) => Promise<FileWriter>} openWriter
+ * @property {(uri: string) => Promise<FileWriter>} openWriter Takes an existing, empty file.
  *
  * @typedef {object} FileReader
  * @property {number} size

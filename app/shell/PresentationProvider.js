@@ -15,7 +15,7 @@ function ThemedStatusBar() {
 
 /** Provides the theme, translations and formatter, and hides the splash screen once mounted. */
 export function PresentationProvider({ appearance, languageSetting, children }) {
-  const { locale, splashScreen } = useServices();
+  const { appearance: nativeAppearance, locale, splashScreen } = useServices();
   const [{ languageCode, regionCode, uses24HourClock }, setPhoneLocale] = useState(
     locale.getLocale,
   );
@@ -28,6 +28,10 @@ export function PresentationProvider({ appearance, languageSetting, children }) 
     () => createFormatter({ language, regionCode, uses24HourClock }, i18n.t),
     [language, regionCode, uses24HourClock, i18n],
   );
+
+  useEffect(() => {
+    nativeAppearance.setColorScheme(appearance);
+  }, [nativeAppearance, appearance]);
 
   useEffect(() => {
     splashScreen.hide();

@@ -1,3 +1,4 @@
+import { createFakeAppearance } from './appearance';
 import { createFakeAuthenticator } from './authenticator';
 import { createWebCryptoCipher } from './cipher';
 import { createFakeConnectivity } from './connectivity';
@@ -26,6 +27,7 @@ export function createFakeServices({ clock, files }) {
     files,
     createId: () => crypto.randomUUID(),
     appInfo: { version: '1.0.0' },
+    appearance: createFakeAppearance(),
     authenticator: createFakeAuthenticator(),
     cipher: createWebCryptoCipher(),
     connectivity: createFakeConnectivity(),

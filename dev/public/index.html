@@ -33,6 +33,14 @@
       [style*='font-family'] {
         text-size-adjust: 100%;
       }
+      /* react-native-web ignores thumbColor while a switch is on, and outlines focused inputs. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
+      :is(input, textarea):focus,
+      [data-testid='dialog'] :focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

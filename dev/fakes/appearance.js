@@ -1,0 +1,10 @@
+export function createFakeAppearance() {
+  const appearance = {
+    setColorScheme(colorScheme) {
+      appearance.colorScheme = colorScheme;
+    },
+
+    colorScheme: 'system',
+  };
+  return appearance;
+}

@@ -1,0 +1,6 @@
+import { Appearance } from 'react-native';
+
+export const appearance = {
+  setColorScheme: (scheme) =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+};
