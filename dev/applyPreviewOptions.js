@@ -1,5 +1,9 @@
 import { Dimensions } from 'react-native';
 
+import { openDiary } from '../actions/openDiary';
+import { getSettings } from '../db/settings';
+import { loadScenario } from './scenarios/loadScenario';
+
 const STORAGE_FAULTS = {
   full: { shouldFailWrites: true },
   unreadable: { shouldFailReads: true },
@@ -22,6 +26,13 @@ function injectStorageFault({ databaseFaults, files, splashScreen }, faultName) 
   };
 }
 
+async function fillEmptyDiary(services, scenarioName) {
+  const database = await openDiary(services);
+  const { isOnboarded } = await database.read(getSettings);
+  if (!isOnboarded) await loadScenario({ ...services, database }, scenarioName);
+  await database.close();
+}
+
 /**
  * Applies the page's query parameters.
  * @param {object} options
@@ -33,6 +44,7 @@ function injectStorageFault({ databaseFaults, files, splashScreen }, faultName) 
  * @param {string} [options.fontScale] Such as 2.
  */
 export async function applyPreviewOptions(services, options) {
+  if (options.scenario) await fillEmptyDiary(services, options.scenario);
   services.photoPicker.setPermission(options.camera ?? 'granted');
   services.notifier.setPermission(options.notifications ?? 'granted');
   services.authenticator.setAvailable(options.passcode !== 'none');
