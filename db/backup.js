@@ -56,14 +56,18 @@ export async function listInvariantViolations(connection) {
   return rows.map((row) => row.violation);
 }
 
-/** Tells whether a record last changed after startSeconds and up to endSeconds, in Unix time. */
-export async function hasChangeBetween(connection, startSeconds, endSeconds) {
+/**
+ * Tells whether a record last changed after startTimestamp and no later than endDate.
+ * @param {string | null} startTimestamp null for no lower bound.
+ */
+export async function hasChangeBetween(connection, startTimestamp, endDate) {
   for (const [table, column] of CHANGE_TIME_COLUMNS) {
     // A match is usually among the newest rows, so the descending scan ends early.
     const row = await connection.getFirstAsync(
-      `SELECT 1 FROM ${table} WHERE unixepoch(${column}) BETWEEN ? AND ?
+      `SELECT 1 FROM ${table}
+       WHERE unixepoch(${column}) > coalesce(unixepoch(?), 0) AND substr(${column}, 1, 10) <= ?
        ORDER BY rowid DESC LIMIT 1`,
-      [startSeconds + 1, endSeconds],
+      [startTimestamp, endDate],
     );
     if (row) return true;
   }

@@ -2,21 +2,17 @@ import { BACKUP_PROMPT_DAYS } from '../../constants/backup';
 import { hasChangeBetween } from '../../db/backup';
 import { getProfile } from '../../db/profile';
 import { getSettings, updateSettings } from '../../db/settings';
-import { getCurrentTimestamp } from '../../lib/timestamps';
-
-const SECONDS_PER_DAY = 86_400;
-
-const toUnixSeconds = (timestamp) => (timestamp ? Date.parse(timestamp) / 1000 : 0);
+import { addDays } from '../../lib/dates';
+import { getCurrentTimestamp, getDatePart } from '../../lib/timestamps';
 
 /** True when a change has gone BACKUP_PROMPT_DAYS without a backup or a dismissal. */
-export async function isBackupDue(connection, clock) {
+export async function isBackupDue(connection, today) {
   const { lastBackupAt, backupPromptDismissedAt } = await getSettings(connection);
+  const thresholdDate = addDays(today, -BACKUP_PROMPT_DAYS);
+  const isRecent = (timestamp) => timestamp !== null && getDatePart(timestamp) > thresholdDate;
   const { createdAt } = await getProfile(connection);
-  const thresholdSeconds =
-    toUnixSeconds(getCurrentTimestamp(clock)) - BACKUP_PROMPT_DAYS * SECONDS_PER_DAY;
-  const isRecent = (timestamp) => toUnixSeconds(timestamp) > thresholdSeconds;
   if ([createdAt, lastBackupAt, backupPromptDismissedAt].some(isRecent)) return false;
-  return hasChangeBetween(connection, toUnixSeconds(lastBackupAt), thresholdSeconds);
+  return hasChangeBetween(connection, lastBackupAt, thresholdDate);
 }
 
 export function dismissBackupPrompt({ database, clock }) {

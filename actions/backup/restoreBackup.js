@@ -6,7 +6,14 @@ import { discardStagedFiles, finishCleanup } from '../cleanup/finishCleanup';
 import { replaceDiary } from '../cleanup/replaceDiary';
 import { stageBackup } from './stageBackup';
 
-async function copyStagingToDiary(services, staging, { manifest }, onProgress) {
+// Android can recreate the activity during a restore, which runs the launch's photo sweep.
+async function assertPhotosExist({ files }, photoNames) {
+  const storedNames = new Set(await files.list('photos'));
+  const missingName = photoNames.find((name) => !storedNames.has(name));
+  if (missingName) throw new Error(`staged photo ${missingName} was removed before the commit`);
+}
+
+async function copyStagingToDiary(services, { staging, manifest, photoNames }, onProgress) {
   // The lock depends on this phone's passcode, so its setting is not taken from another phone.
   const { isAppLockEnabled } = await services.database.read(getSettings);
 
@@ -18,6 +25,7 @@ async function copyStagingToDiary(services, staging, { manifest }, onProgress) {
       }),
     );
     await updateSettings(connection, { isAppLockEnabled, lastBackupAt: manifest.createdAt });
+    await assertPhotosExist(services, photoNames);
   });
 }
 
@@ -26,8 +34,8 @@ async function restoreThroughStaging(services, backup, onProgress) {
   const connection = await services.openConnection(STAGING_DATABASE_NAME);
   try {
     const staging = await createDatabase(connection);
-    await stageBackup(services, staging, backup, onProgress);
-    await copyStagingToDiary(services, staging, backup, onProgress);
+    const photoNames = await stageBackup(services, staging, backup, onProgress);
+    await copyStagingToDiary(services, { staging, manifest: backup.manifest, photoNames }, onProgress);
   } finally {
     await connection.closeAsync();
   }

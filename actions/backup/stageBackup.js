@@ -23,21 +23,27 @@ function toRefusal(error) {
  * under new names, so they cannot overwrite a current photo.
  * @param {import('../../db/createDatabase').Database} staging
  * @param {import('./inspectBackup').InspectedBackup} backup
+ * @returns {Promise<string[]>} The names of the photo files that it wrote.
  */
 export async function stageBackup(services, staging, backup, onProgress) {
   const { files, createId } = services;
   const stagedNames = new Map();
+  const writtenNames = [];
 
   function getStagedName(fileName) {
     if (!stagedNames.has(fileName)) stagedNames.set(fileName, `${createId()}.jpg`);
     return stagedNames.get(fileName);
   }
 
+  async function openPhotoWriter(fileName) {
+    writtenNames.push(getStagedName(fileName));
+    return files.openWriter(await files.createFile('photos', getStagedName(fileName)));
+  }
+
   const fillTables = (insertPage) =>
     readBackup(services, backup, {
       onRowPage: insertPage,
-      openPhotoWriter: async (fileName) =>
-        files.openWriter(await files.createFile('photos', getStagedName(fileName))),
+      openPhotoWriter,
       onFraction: (fraction) => onProgress?.({ step: 'read', fraction }),
     });
 
@@ -57,4 +63,5 @@ export async function stageBackup(services, staging, backup, onProgress) {
       await renameAttachmentFile(connection, fileName, getStagedName(fileName));
     }
   });
+  return writtenNames;
 }

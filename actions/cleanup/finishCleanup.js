@@ -18,6 +18,11 @@ async function runSteps(steps) {
   return isComplete;
 }
 
+/** Removes the cached copy of a backup file that was picked and then not restored. */
+export function discardPickedFiles({ documents }) {
+  return runSteps([() => documents.removePickedFiles()]);
+}
+
 /** Removes what a failed restore staged. */
 export function discardStagedFiles(services) {
   return runSteps([

@@ -1,1 +1,9 @@
-export const BACKUP_SCREENS = {};
+import { BackupScreen } from './BackupScreen';
+import { DeleteAllScreen } from './DeleteAllScreen';
+import { RestoreScreen } from './RestoreScreen';
+
+export const BACKUP_SCREENS = {
+  Backup: BackupScreen,
+  Restore: RestoreScreen,
+  DeleteAll: DeleteAllScreen,
+};
