@@ -35,7 +35,11 @@ async function restoreThroughStaging(services, backup, onProgress) {
   try {
     const staging = await createDatabase(connection);
     const photoNames = await stageBackup(services, staging, backup, onProgress);
-    await copyStagingToDiary(services, { staging, manifest: backup.manifest, photoNames }, onProgress);
+    await copyStagingToDiary(
+      services,
+      { staging, manifest: backup.manifest, photoNames },
+      onProgress,
+    );
   } finally {
     await connection.closeAsync();
   }

@@ -48,14 +48,16 @@ async function removePreviousDiary(services) {
 }
 
 /**
- * Removes the temporary files of a restore, and what remains of a replaced or deleted diary.
- * It runs after either operation, and at each launch in case the process ended in between.
+ * Removes exports, the temporary files of a restore, and what remains of a replaced diary.
+ * It runs after a restore or deletion, and at each launch in case the process ended in between.
  * @returns {Promise<boolean>} False when a step failed. It never rejects.
  */
 export function finishCleanup(services) {
   return runSteps([
     () => services.deleteDatabase(STAGING_DATABASE_NAME),
     () => services.documents.removePickedFiles(),
+    // Exports outlive the share sheet, because the receiving app can read them late.
+    () => services.files.clear('exports'),
     () => removePreviousDiary(services),
   ]);
 }

@@ -64,7 +64,10 @@ export function DeleteAllScreen({ navigation }) {
           <Banner icon="flask-outline" message={t('deletion.researchNotice')} />
         )}
         {summary && <SummaryTiles summary={summary} />}
-        <LastBackupRow title={t('backup.offer.title')} onPress={() => navigation.navigate('Backup')} />
+        <LastBackupRow
+          title={t('backup.offer.title')}
+          onPress={() => navigation.navigate('Backup')}
+        />
         <TextField
           ref={inputRef}
           label={t('deletion.confirmLabel')}

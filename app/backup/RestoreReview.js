@@ -32,7 +32,10 @@ function ReplacementWarning({ summary }) {
           findings: t('backup.restore.replaceWarning.findings', { count: summary.findingCount }),
         })}
       />
-      <LastBackupRow title={t('backup.offer.title')} onPress={() => navigation.navigate('Backup')} />
+      <LastBackupRow
+        title={t('backup.offer.title')}
+        onPress={() => navigation.navigate('Backup')}
+      />
     </>
   );
 }
@@ -53,7 +56,9 @@ export function RestoreReview({ backup, currentSummary, onRestore, onChooseFile 
       !needsConfirmation ||
       (await confirmAction({
         title: t('backup.restore.confirm.title'),
-        message: [t('backup.restore.confirm.message'), withdrawalNotice].filter(Boolean).join('\n\n'),
+        message: [t('backup.restore.confirm.message'), withdrawalNotice]
+          .filter(Boolean)
+          .join('\n\n'),
         confirmLabel: t('backup.restore.confirm.action'),
       }));
     if (isConfirmed) await onRestore({ shouldResumeResearch });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { openDiary } from '../../actions/openDiary';
+import { launchDiary } from '../../actions/launchDiary';
 import { ServicesContext, useServices } from '../../context/ServicesContext';
 import { NewerSchemaError } from '../../db/migrate';
 import { RecoveryScreen } from './RecoveryScreen';
@@ -12,10 +12,10 @@ export function DatabaseProvider({ children }) {
   const [{ services, error }, setResult] = useState({});
 
   useEffect(() => {
-    openDiary(deviceServices).then(
+    launchDiary(deviceServices).then(
       (database) => setResult({ services: { ...deviceServices, database } }),
       (openError) => {
-        console.warn(`openDiary failed on attempt ${attemptCount}`, openError);
+        console.warn(`launchDiary failed on attempt ${attemptCount}`, openError);
         setResult({ error: openError });
       },
     );

@@ -32,7 +32,11 @@ export function ChooseFileView({ refusalCode, isPending, onChooseFile }) {
         />
       </ScrollContent>
       <Footer>
-        <Button label={t('backup.restore.chooseFile')} isPending={isPending} onPress={onChooseFile} />
+        <Button
+          label={t('backup.restore.chooseFile')}
+          isPending={isPending}
+          onPress={onChooseFile}
+        />
       </Footer>
     </>
   );

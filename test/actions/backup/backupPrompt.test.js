@@ -2,7 +2,8 @@ import { dismissBackupPrompt, isBackupDue } from '../../../actions/backup/backup
 import { createBackupBytes, createFilledDiary } from '../../support/backups';
 import { createTestDiary } from '../../support/createTestDiary';
 
-const isDueOn = ({ database }, today) => database.read((connection) => isBackupDue(connection, today));
+const isDueOn = ({ database }, today) =>
+  database.read((connection) => isBackupDue(connection, today));
 
 test('a backup is due 30 days after the first entry', async () => {
   const services = await createFilledDiary();
