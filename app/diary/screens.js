@@ -1,1 +1,4 @@
-export const DIARY_SCREENS = {};
+import { CalendarScreen } from './CalendarScreen';
+import { EntryEditorScreen } from './EntryEditorScreen';
+
+export const DIARY_SCREENS = { EntryEditor: EntryEditorScreen, Calendar: CalendarScreen };

@@ -1,0 +1,28 @@
+import { getEntry } from '../../db/entries';
+import { getDraft } from '../../db/entryDrafts';
+import { listModules } from '../../db/modules';
+import { getCurrentTemplate, getTemplate } from '../../db/templates';
+import { addDays } from '../../lib/dates';
+import { listFormModules } from '../../lib/diary/entryForm';
+
+/** Loads what the editor of date shows. A date that has a record keeps its template version. */
+export async function loadEntryEditor(connection, { date }) {
+  const entry = await getEntry(connection, date);
+  const draft = await getDraft(connection, date);
+  const previousEntry = await getEntry(connection, addDays(date, -1));
+  const currentTemplate = await getCurrentTemplate(connection, 'daily');
+
+  const templateVersionId = (draft ?? entry)?.templateVersionId ?? currentTemplate.id;
+  const template = await getTemplate(connection, templateVersionId);
+  const answeredIds = Object.keys({ ...entry?.values, ...draft?.inputs });
+
+  return {
+    date,
+    entry,
+    draft,
+    previousValues: previousEntry?.values ?? {},
+    templateVersionId,
+    modules: listFormModules(template, await listModules(connection), answeredIds),
+    currentTemplate,
+  };
+}

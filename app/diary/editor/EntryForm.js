@@ -1,0 +1,71 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { Banner } from '../../../components/ui/Banner';
+import { CARD_GAP, PAGE_PADDING } from '../../../constants/theme';
+import { EntryField } from './EntryField';
+import { EntryNote } from './EntryNote';
+import { EntryProgress } from './EntryProgress';
+import { NewModulesOffer } from './NewModulesOffer';
+import { RemovalButtons } from './RemovalButtons';
+import { SaveFooter } from './SaveFooter';
+import { useEntryFormStore } from './useEntryFormStore';
+
+export function EntryForm({ record, isToday, hasDraftFailure, onDraftWrite, onClose }) {
+  const { t } = useTranslation();
+  const store = useEntryFormStore(record, onDraftWrite);
+  const modules = useStore(store, (state) => state.modules);
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef(null);
+  const fieldOffsetsRef = useRef(new Map());
+
+  function scrollToField(moduleId) {
+    const y = fieldOffsetsRef.current.get(moduleId) - CARD_GAP;
+    scrollViewRef.current.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  return (
+    <>
+      {hasDraftFailure && (
+        <View style={styles.notice}>
+          <Banner isAlert icon="alert-outline" message={t('diary.editor.draftFailed')} />
+        </View>
+      )}
+      <ScrollContent ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <EntryProgress
+          store={store}
+          record={record}
+          isToday={isToday}
+          hasDraftFailure={hasDraftFailure}
+        />
+        {modules.map((module) => (
+          <View
+            key={module.id}
+            onLayout={(event) => fieldOffsetsRef.current.set(module.id, event.nativeEvent.layout.y)}
+          >
+            <EntryField
+              store={store}
+              module={module}
+              savedValue={record.entry?.values[module.id]}
+              previousValue={record.previousValues[module.id]}
+              isToday={isToday}
+            />
+          </View>
+        ))}
+        <NewModulesOffer store={store} currentTemplate={record.currentTemplate} />
+        <EntryNote store={store} isToday={isToday} />
+        <RemovalButtons store={store} record={record} onClose={onClose} />
+      </ScrollContent>
+      <SaveFooter store={store} record={record} onInvalidField={scrollToField} onClose={onClose} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: PAGE_PADDING, paddingBottom: 4 },
+  content: { paddingTop: 0 },
+});

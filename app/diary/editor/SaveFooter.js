@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import { saveEntry } from '../../../actions/diary/changeEntry';
+import { Footer } from '../../../components/layout/Footer';
+import { Button } from '../../../components/ui/Button';
+import { FieldError } from '../../../components/ui/FieldError';
+import { useFormatter } from '../../../context/FormatterContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useAction } from '../../../hooks/useAction';
+import { parseFieldInputs } from '../../../lib/values/fieldInput';
+import { showToast } from '../../../store/toastStore';
+import { closeForm } from './closeForm';
+
+/** Validates and saves the form. onInvalidField receives the ID of the first invalid module. */
+export function SaveFooter({ store, record, onInvalidField, onClose }) {
+  const { date, entry } = record;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const services = useServices();
+  const isAnswerMissing = useStore(store, (state) => state.isAnswerMissing);
+
+  const [submitForm, isSaving] = useAction(async () => {
+    const { templateVersionId, modules, inputs, note, isClosing } = store.getState();
+    if (isClosing) return;
+    Keyboard.dismiss();
+
+    const { values, errors } = parseFieldInputs(modules, inputs, formatter, entry?.values);
+    const invalidModule = modules.find((module) => module.id in errors);
+    if (invalidModule) {
+      store.setState({ errors });
+      onInvalidField(invalidModule.id);
+      return;
+    }
+    if (Object.keys(values).length === 0) {
+      store.setState({ isAnswerMissing: true });
+      return;
+    }
+
+    await closeForm(store, () =>
+      saveEntry(services, { date, templateVersionId, values, note: note.trim() }),
+    );
+    services.haptics.signalSuccess();
+    showToast({ message: t('diary.editor.saved') });
+    onClose();
+  });
+
+  return (
+    <Footer>
+      <FieldError message={isAnswerMissing ? t('diary.editor.answerMissing') : null} />
+      <Button label={t('common.save')} isPending={isSaving} onPress={submitForm} />
+    </Footer>
+  );
+}

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { HistoryRow } from '../../../components/diary/HistoryRow';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { LoadingState } from '../../../components/ui/LoadingState';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, PAGE_PADDING } from '../../../constants/theme';
+import { useFormatter } from '../../../context/FormatterContext';
+import { describeModule } from '../../../lib/modules/describeModule';
+
+function HistoryPlaceholder({ query }) {
+  const { t } = useTranslation();
+  if (query.error) return <ErrorState onRetry={query.reload} />;
+  if (query.isLoading) return <LoadingState />;
+  return <EmptyState icon="book-open-variant" title={t('diary.home.empty')} />;
+}
+
+/** The paged days, grouped by month. children scroll above them. */
+export function HistoryList({ query, modules, today, onOpenDate, children }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const days = query.data ?? [];
+  const describedModules = useMemo(
+    () => modules.map((module) => describeModule(module, t)),
+    [modules, t],
+  );
+
+  function renderDay({ item: day, index }) {
+    const startsMonth = day.date.slice(0, 7) !== days[index - 1]?.date.slice(0, 7);
+    const monthStyle = day.date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear';
+    return (
+      <View style={styles.item}>
+        {startsMonth && <SectionTitle>{formatDate(day.date, monthStyle)}</SectionTitle>}
+        <HistoryRow day={day} modules={describedModules} today={today} onOpenDate={onOpenDate} />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      testID="history"
+      data={days}
+      keyExtractor={(day) => day.date}
+      renderItem={renderDay}
+      initialNumToRender={6}
+      onEndReached={query.loadMore}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      ListEmptyComponent={<HistoryPlaceholder query={query} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: 4,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+  header: { gap: CARD_GAP },
+  item: { gap: 8, paddingTop: CARD_GAP },
+});
