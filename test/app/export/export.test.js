@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { exportThroughSettings } from '../../support/csv';
+import { renderApp } from '../../support/renderApp';
+import { createDocumentationDiary } from '../../support/research';
+import { pressDialogButton } from '../../support/systemUi';
+
+async function exportOnFullDisk() {
+  const { services } = await renderApp({ services: await createDocumentationDiary() });
+  jest.spyOn(console, 'warn').mockImplementation();
+  services.files.failWrites(2);
+  await exportThroughSettings();
+  return services;
+}
+
+test('an export opens the share sheet with a dated entries file', async () => {
+  const { services } = await renderApp({ services: await createDocumentationDiary() });
+
+  await exportThroughSettings();
+
+  expect(services.shareSheet.sharedFiles).toMatchObject([
+    { name: 'okapi-entries-2027-01-14.csv', mimeType: 'text/csv' },
+  ]);
+});
+
+test('an export shows its time', async () => {
+  await renderApp({ services: await createDocumentationDiary() });
+
+  await exportThroughSettings();
+
+  expect(await screen.findByText('Last export: 14 Jan 2027, 10:00')).toBeOnTheScreen();
+});
+
+test('a failed write shows an error and no share sheet', async () => {
+  const services = await exportOnFullDisk();
+
+  expect(await screen.findByText('The export did not work')).toBeOnTheScreen();
+  expect(services.shareSheet.sharedFiles).toEqual([]);
+});
+
+test('a failed write leaves the last export time unchanged', async () => {
+  await exportOnFullDisk();
+
+  await pressDialogButton('OK');
+
+  expect(screen.getByText('No export yet')).toBeOnTheScreen();
+});
