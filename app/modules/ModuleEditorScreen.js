@@ -7,12 +7,13 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { FieldTypeChoice } from '../../components/modules/FieldTypeChoice';
+import { ModulePreview } from '../../components/modules/ModulePreview';
 import { NumberSettings } from '../../components/modules/NumberSettings';
 import { OptionSettings } from '../../components/modules/OptionSettings';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { TextField } from '../../components/ui/TextField';
-import { hasDifferentMeasure, hasOptions } from '../../lib/modules/definitions';
+import { hasOptions } from '../../lib/modules/definitions';
 import { MAX_LABEL_LENGTH } from '../../lib/modules/moduleForm';
 import { listCatalogUnits } from '../../lib/modules/units';
 import { useModuleEditor } from './useModuleEditor';
@@ -21,7 +22,7 @@ export function ModuleEditorScreen({ route }) {
   const { t } = useTranslation();
   const labelInputRef = useRef(null);
   const editor = useModuleEditor(route.params);
-  const { original, form, values, errors, isUsed, changeForm } = editor;
+  const { original, form, editedModule, errors, isUsed, changeForm } = editor;
 
   function handleDone() {
     // Focusing scrolls the name, and so its error, into view.
@@ -62,9 +63,10 @@ export function ModuleEditorScreen({ route }) {
             onChange={(options) => changeForm({ options })}
           />
         )}
-        {isUsed && values && hasDifferentMeasure(original, values) && (
+        {isUsed && editedModule && editedModule.key !== original.key && (
           <Banner isAlert message={t('setup.editor.replacement')} />
         )}
+        {editedModule && <ModulePreview key={form.fieldType} module={editedModule} />}
         {editor.canDelete && (
           <Button
             variant="outline"

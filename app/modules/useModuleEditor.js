@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { describeModule } from '../../lib/modules/describeModule';
-import { createModule, editModule } from '../../lib/modules/editModule';
+import { createModule, editModule, previewModule } from '../../lib/modules/editModule';
 import { changeModuleForm, createModuleForm, parseModuleForm } from '../../lib/modules/moduleForm';
 import { findModule, isUnusedCustomModule, removeModule } from '../../lib/modules/setup';
 import { updateDraftSetup, useModuleSetupStore } from '../../store/moduleSetupStore';
@@ -60,7 +60,7 @@ export function useModuleEditor({ scope, moduleKey }) {
   return {
     original,
     form,
-    values,
+    editedModule: values ? previewModule(setup, original, values, t) : null,
     errors: Object.fromEntries(
       shownErrors.map(([name, error]) => [name, t(error.messageKey, error)]),
     ),

@@ -14,8 +14,6 @@ import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChangeCondition } from './useChangeCondition';
 
-const NO_CONDITION = { conditionCode: null, conditionLabel: null };
-
 export function ConditionScreen({ navigation }) {
   const { t } = useTranslation();
   const profile = useProfile();
@@ -30,24 +28,18 @@ export function ConditionScreen({ navigation }) {
     hasUnsavedName || (isOnboarded && conditionCode !== profile.conditionCode),
   );
 
-  const [saveCondition, isSaving] = useAction(async (condition) => {
-    await changeCondition(condition);
-    setConditionCode(condition.conditionCode);
+  const [saveCondition, isSaving] = useAction(async () => {
+    await changeCondition({ conditionCode, conditionLabel });
     if (isOnboarded) leaveScreen();
     else navigation.navigate('ModuleSetup');
   });
 
+  const isSkipping = !isOnboarded && conditionCode === null;
+  const onboardingLabelKey = isSkipping ? 'setup.condition.skip' : 'common.continue';
+
   return (
     <Screen>
-      <StackHeader title={t('setup.condition.title')}>
-        {!isOnboarded && (
-          <Button
-            variant="text"
-            label={t('setup.condition.skip')}
-            onPress={() => saveCondition(NO_CONDITION)}
-          />
-        )}
-      </StackHeader>
+      <StackHeader title={t('setup.condition.title')} />
       <ScrollContent>
         <Text role="heading" aria-level={2} variant="heading">
           {t('setup.condition.question')}
@@ -61,19 +53,20 @@ export function ConditionScreen({ navigation }) {
           onSelect={setConditionCode}
           onChangeName={setTypedName}
         />
-        {isOnboarded && profile.conditionCode !== null && (
+        {conditionCode !== null && (
           <Button
             variant="text"
             label={t('setup.condition.remove')}
-            onPress={() => saveCondition(NO_CONDITION)}
+            onPress={() => setConditionCode(null)}
           />
         )}
       </ScrollContent>
       <Footer>
         <Button
-          label={t(isOnboarded ? 'common.save' : 'common.continue')}
+          variant={isSkipping ? 'outline' : 'primary'}
+          label={t(isOnboarded ? 'common.save' : onboardingLabelKey)}
           isPending={isSaving}
-          onPress={() => saveCondition({ conditionCode, conditionLabel })}
+          onPress={saveCondition}
         />
       </Footer>
     </Screen>

@@ -16,13 +16,17 @@ export function ModuleRow({ module, isActive, handle, onEdit, onToggle }) {
   const { isLargeText } = useTheme();
   const { label, icon, color } = describeModule(module, t);
   const summary = summarizeModule(module, t);
+  // Large text between two controls would break within words.
+  const isStacked = isLargeText && Boolean(handle);
   return (
-    <View style={[styles.row, !handle && styles.withoutHandle]}>
-      {handle}
+    <View
+      style={[styles.row, (!handle || isStacked) && styles.padded, isStacked && styles.stacked]}
+    >
+      {!isStacked && handle}
       <Touchable
         aria-label={t('setup.list.edit', { label, summary })}
         onPress={() => onEdit(module)}
-        style={styles.button}
+        style={[styles.button, isStacked && styles.fullWidth]}
       >
         {!isLargeText && <IconCircle icon={icon} color={color} size={36} />}
         <View style={styles.texts}>
@@ -32,6 +36,7 @@ export function ModuleRow({ module, isActive, handle, onEdit, onToggle }) {
           </Text>
         </View>
       </Touchable>
+      {isStacked && handle}
       <Switch label={label} value={isActive} onValueChange={(value) => onToggle(module, value)} />
     </View>
   );
@@ -39,9 +44,10 @@ export function ModuleRow({ module, isActive, handle, onEdit, onToggle }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: PAGE_PADDING },
-  withoutHandle: { paddingLeft: 12 },
+  padded: { paddingLeft: 12 },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
@@ -49,5 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingRight: 12,
   },
+  stacked: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  fullWidth: { flexBasis: '100%', paddingRight: 0 },
   texts: { flex: 1 },
 });

@@ -62,5 +62,5 @@ export function ConditionChoice({ conditionCode, typedName, onSelect, onChangeNa
 }
 
 const styles = StyleSheet.create({
-  group: { gap: CARD_GAP },
+  group: { gap: CARD_GAP, marginTop: 6 },
 });

@@ -11,6 +11,8 @@ import { Text } from '../ui/Text';
 import { PageDots } from './PageDots';
 
 const PAGE_COUNT = 3;
+// Above this scale a long word of the title breaks on a screen that is 320 points wide.
+const TITLE_MAX_FONT_SCALE = 1.7;
 
 /** One welcome page. children follow the message, and the first page has no onBack. */
 export function OnboardingPage({
@@ -39,7 +41,13 @@ export function OnboardingPage({
       </View>
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.picture}>{picture}</View>
-        <Text role="heading" aria-level={1} variant="title" style={styles.text}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="title"
+          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {title}
         </Text>
         <Text color="secondaryText" style={styles.text}>

@@ -69,3 +69,12 @@ export function editModule(setup, original, values, t, decisions = {}) {
   };
   return activateModule(updateModule(setup, editedModule), target.key, original.key);
 }
+
+/** Returns the module that values would give, with every rename taken as the same item. */
+export function previewModule(setup, original, values, t) {
+  const soloSetup = { ...setup, activeKeys: [] };
+  const nextSetup = original
+    ? editModule(soloSetup, original, values, t)
+    : createModule(soloSetup, values);
+  return findModule(nextSetup, nextSetup.activeKeys[0]);
+}
