@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressControl } from './controls';
 
 async function continueFrom(headingName) {
   await screen.findByRole('heading', { name: headingName });
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 }
 
 /** Goes from the first welcome page to the choice of mode. */
@@ -15,7 +17,7 @@ export async function openModeChoice() {
 /** Goes from the first welcome page to the choice of condition, in documentation mode. */
 export async function openConditionChoice() {
   await openModeChoice();
-  await fireEventAsync.press(screen.getByRole('radio', { name: /Documentation only/ }));
+  await pressControl('radio', /Documentation only/);
   await continueFrom('How will you use Okapi?');
   await screen.findByRole('heading', { name: 'Your condition' });
 }
@@ -23,16 +25,14 @@ export async function openConditionChoice() {
 /** Goes from the choice of condition to Module setup. Without conditionName it skips the choice. */
 export async function chooseCondition(conditionName) {
   await screen.findByRole('heading', { name: 'Your condition' });
-  if (conditionName) await fireEventAsync.press(screen.getByRole('radio', { name: conditionName }));
-  await fireEventAsync.press(
-    screen.getByRole('button', { name: conditionName ? 'Continue' : 'Skip' }),
-  );
+  if (conditionName) await pressControl('radio', conditionName);
+  await pressButton(conditionName ? 'Continue' : 'Skip');
   await screen.findByRole('button', { name: 'Add your own item' });
 }
 
 /** Saves Module setup during onboarding, and waits for the tabs. */
 export async function saveFirstSetup() {
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByRole('tab', { name: 'Settings' });
 }
 
