@@ -6,3 +6,10 @@ export const FINDING_TYPES = {
   imaging: { icon: 'radiology-box-outline', color: 'plum' },
   other: { icon: 'note-text-outline', color: 'green' },
 };
+
+/** One-tap titles by type. The text of a code is t(`findings.titleSuggestions.${code}`). */
+export const TITLE_SUGGESTIONS = {
+  visit: ['checkUp', 'emergency', 'hospital'],
+  lab: ['blood', 'urine'],
+  imaging: ['ultrasound', 'mri', 'xRay'],
+};

@@ -1,1 +1,7 @@
-export const FINDINGS_SCREENS = {};
+import { FindingEditorScreen } from './FindingEditorScreen';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+export const FINDINGS_SCREENS = {
+  FindingEditor: FindingEditorScreen,
+  PhotoViewer: PhotoViewerScreen,
+};

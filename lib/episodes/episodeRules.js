@@ -18,15 +18,14 @@ export function formatStopwatch(secondCount) {
 
 /**
  * @param {object[]} findings The findings that touch today, oldest first.
- * @returns {{ongoingEpisodes: object[], lastEpisode: object | null, startedCount: number}}
- *   ongoingEpisodes is newest first, and lastEpisode is the newest one that is not ongoing.
+ * @returns {{lastEpisode: object | null, todayCount: number}} lastEpisode is the newest one that
+ *   is over, and todayCount sums the counts of those that started today.
  */
 export function summarizeEpisodes(findings, today) {
   const episodes = findings.filter((finding) => finding.type === 'episode').reverse();
   const startedToday = episodes.filter((episode) => getDatePart(episode.startAt) === today);
   return {
-    ongoingEpisodes: episodes.filter((episode) => episode.isOngoing),
     lastEpisode: episodes.find((episode) => !episode.isOngoing) ?? null,
-    startedCount: startedToday.reduce((total, episode) => total + episode.episodeCount, 0),
+    todayCount: startedToday.reduce((total, episode) => total + episode.episodeCount, 0),
   };
 }

@@ -1,5 +1,6 @@
 import { toLabRow } from '../labs/labRow';
-import { toFieldInputs } from '../values/fieldInput';
+import { isBlankInput, toFieldInputs } from '../values/fieldInput';
+import { createFinding } from './createFinding';
 import { addSeconds, countSecondsBetween, splitSeconds } from './findingTimes';
 
 /**
@@ -65,6 +66,13 @@ export function toFindingForm(finding, modules, formatter) {
   };
 }
 
+/** Returns the form of a new finding that starts now. An episode is titled episodeName. */
+export function createFindingForm({ id, type, now, episodeName }, formatter) {
+  const title = type === 'episode' ? episodeName : '';
+  const finding = createFinding({ id, type, title, startAt: now });
+  return { ...toFindingForm(finding, [], formatter), openedAt: now };
+}
+
 /** Returns the end that form describes, or null if it has none or its duration is unusable. */
 export function getFormEnd(form, timeZone) {
   if (form.endMode === 'time') return form.endAt;
@@ -94,18 +102,24 @@ export function changeDuration(form, duration, timeZone) {
 }
 
 /** Switches the type. episodeName is the default title of an episode. */
-export function changeType(form, type, episodeName, context) {
+export function changeType(form, type, episodeName, timeZone) {
   if (type === form.type) return form;
   if (type === 'episode') return { ...form, type, title: form.title || episodeName };
 
   const title = form.title === episodeName ? '' : form.title;
-  const endMode = getFormEnd(form, context.timeZone) === null ? 'unknown' : 'time';
-  return { ...changeEndMode(form, endMode, context), type, title };
+  const endAt = getFormEnd(form, timeZone);
+  return { ...form, type, title, endAt, endMode: endAt === null ? 'unknown' : 'time' };
 }
 
 /** Lists the current detail questions, followed by earlier ones that form has an input for. */
-export function listDetailModules(form, currentModules, allModules) {
-  const currentIds = new Set(currentModules.map((module) => module.id));
-  const earlierModules = allModules.filter(({ id }) => id in form.inputs && !currentIds.has(id));
-  return [...currentModules, ...earlierModules];
+export function listDetailModules(form, modules, currentModuleIds) {
+  const earlierIds = Object.keys(form.inputs).filter((id) => !currentModuleIds.includes(id));
+  return [...currentModuleIds, ...earlierIds].map((id) =>
+    modules.find((module) => module.id === id),
+  );
+}
+
+/** Returns whether saving would drop input that only an episode can hold. */
+export function hasUnusedEpisodeDetails(form) {
+  return form.type !== 'episode' && (form.episodeCount !== '1' || !isBlankInput(form.inputs));
 }

@@ -62,11 +62,15 @@ export function suggestLabNames(suggestions, row, rows) {
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Lists the known units of an analyte name, or common units for an unknown name. */
-export function suggestLabUnits(suggestions, name) {
-  const nameKey = getLabNameKey(name);
-  const units = suggestions
-    .filter((suggestion) => suggestion.unit !== '' && getLabNameKey(suggestion.name) === nameKey)
-    .map((suggestion) => suggestion.unit);
-  return units.length > 0 ? units : COMMON_UNITS.map((code) => LAB_UNITS[code][0]);
+/** Lists the other known units of row's analyte, or common units while an unknown one has none. */
+export function suggestLabUnits(suggestions, row) {
+  const nameKey = getLabNameKey(row.name);
+  const matches = suggestions.filter(
+    ({ name, unit }) => unit !== '' && getLabNameKey(name) === nameKey,
+  );
+  if (matches.length === 0 && nameKey !== '' && row.unit === '') {
+    return COMMON_UNITS.map((code) => LAB_UNITS[code][0]);
+  }
+  const seriesKey = getLabSeriesKey(row);
+  return matches.filter((match) => getLabSeriesKey(match) !== seriesKey).map(({ unit }) => unit);
 }

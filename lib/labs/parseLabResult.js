@@ -14,6 +14,12 @@ export function splitComparator(text) {
   };
 }
 
+/** Puts comparator in front of a typed result, or removes it if it is already there. */
+export function toggleComparator(text, comparator) {
+  const current = splitComparator(text);
+  return current.comparator === comparator ? current.numberText : comparator + current.numberText;
+}
+
 /**
  * Parses a typed lab result such as "12" or "<0,5". The value of a blank number is null.
  * @returns {{comparator: string | null, value: number | null} | {error: object}}

@@ -1,0 +1,91 @@
+import isEqual from 'fast-deep-equal';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { attachPhotos, saveFindingDraft } from '../../actions/findings/findingDraft';
+import { removeFinding, saveFinding } from '../../actions/findings/saveFinding';
+import { useFormatter } from '../../context/FormatterContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { parseFindingForm } from '../../lib/findings/parseFindingForm';
+import { getCurrentTimestamp } from '../../lib/timestamps';
+import { showToast } from '../../store/toastStore';
+
+/**
+ * Holds the form of the finding editor, and mirrors each change in the draft.
+ * @param {object} options
+ * @param {object} options.initialForm
+ * @param {object | null} options.unchangedForm The form that can be left without a question.
+ * @param {object | null} options.savedFinding
+ * @param {object[]} options.modules All described modules of scope 'episode'.
+ * @param {(fieldPath: string) => void} options.onInvalid Receives the first invalid field.
+ */
+export function useFindingEditor({ initialForm, unchangedForm, savedFinding, modules, onInvalid }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const services = useServices();
+  const confirmAction = useConfirm();
+  const [form, setForm] = useState(initialForm);
+  const [wasRefused, setWasRefused] = useState(false);
+  const leaveScreen = useLeaveGuard(!isEqual(form, unchangedForm));
+
+  useEffect(() => {
+    if (form === initialForm) return;
+    // The input is still on screen, and Save reports a write failure that persists.
+    saveFindingDraft(services, form).catch((error) =>
+      console.warn('saveFindingDraft failed', error),
+    );
+  }, [services, form, initialForm]);
+
+  function parseForm() {
+    const now = getCurrentTimestamp(services.clock);
+    const timeZone = services.clock.getTimeZone();
+    return parseFindingForm(form, { modules, savedFinding, now, timeZone, formatter });
+  }
+
+  const [addPhotos, isAddingPhotos] = useAction(async (pickUris) => {
+    // Android can end the process while the picker is open, and FindingRecovery needs a draft.
+    await saveFindingDraft(services, form);
+    const added = await attachPhotos(services, form, await pickUris());
+    setForm((current) => ({ ...current, attachments: [...current.attachments, ...added] }));
+  }, 'findings.photos.failed');
+
+  const [saveForm, isSaving] = useAction(async () => {
+    const { finding, errors } = parseForm();
+    if (finding === null) {
+      setWasRefused(true);
+      onInvalid(Object.keys(errors)[0]);
+      return;
+    }
+    await saveFinding(services, finding);
+    services.haptics.signalSuccess();
+    showToast({ message: t('findings.editor.saved') });
+    leaveScreen();
+  });
+
+  const [confirmDeletion] = useAction(async () => {
+    const title = t('findings.editor.deleteTitle');
+    if (!(await confirmAction({ title, message: t('findings.editor.deleteMessage') }))) return;
+    await removeFinding(services, form.id);
+    showToast({ message: t('findings.editor.deleted') });
+    leaveScreen();
+  });
+
+  const errorEntries = Object.entries(wasRefused ? parseForm().errors : {});
+  return {
+    form,
+    errors: Object.fromEntries(
+      errorEntries.map(([path, { key, parameters }]) => [path, t(key, parameters)]),
+    ),
+    changeForm: (changes) => setForm((current) => ({ ...current, ...changes })),
+    changeInput: (moduleId, input) =>
+      setForm((current) => ({ ...current, inputs: { ...current.inputs, [moduleId]: input } })),
+    addPhotos,
+    isAddingPhotos,
+    saveForm,
+    isSaving,
+    confirmDeletion,
+  };
+}

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FINDING_TYPES } from '../../constants/findingTypes';
+import { useFormatter } from '../../context/FormatterContext';
+import { formatStopwatch } from '../../lib/episodes/episodeRules';
+import { countSecondsBetween } from '../../lib/findings/findingTimes';
+import { formatFindingDuration } from '../../lib/findings/formatFindingDuration';
+import { listFindingBadges } from '../../lib/findings/listFindingBadges';
+import { getDatePart, getTimePart } from '../../lib/timestamps';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+export function OngoingEpisodeCard({ episode, now, onEnd, onRecordDose, onOpen, onAddAnother }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { startAt } = episode;
+  const elapsedSeconds = Math.max(countSecondsBetween(startAt, now), 0);
+  const duration = formatFindingDuration(elapsedSeconds, formatter, t);
+  const badges = listFindingBadges({ ...episode, isOngoing: false }, formatter, t);
+  const time =
+    getDatePart(startAt) === getDatePart(now)
+      ? formatter.formatTime(getTimePart(startAt))
+      : formatter.formatTimestamp(startAt, 'dayMonth');
+
+  // The stopwatch takes the position of the Start button, so that a double tap presses nothing.
+  const stopwatch = (
+    <Text
+      role="timer"
+      aria-label={t('episodes.elapsed', { duration })}
+      variant="title"
+      color="red"
+      style={styles.stopwatch}
+    >
+      {formatStopwatch(elapsedSeconds)}
+    </Text>
+  );
+
+  return (
+    <Card borderColor="red" style={styles.card}>
+      <ListRow
+        {...FINDING_TYPES.episode}
+        title={episode.title}
+        subtitle={t('episodes.since', { time })}
+        trailing={stopwatch}
+        style={styles.header}
+      />
+      {badges.length > 0 && (
+        <View style={styles.badges}>
+          {badges.map((badge, index) => (
+            <Badge key={index} {...badge} />
+          ))}
+        </View>
+      )}
+      <View style={styles.buttons}>
+        <Button label={t('episodes.end')} onPress={() => onEnd(episode)} style={styles.button} />
+        <Button
+          variant="outline"
+          label={t('episodes.medicineTaken')}
+          onPress={() => onRecordDose(episode)}
+          style={styles.button}
+        />
+      </View>
+      <View style={styles.links}>
+        <Button
+          isCompact
+          variant="text"
+          icon="pencil-outline"
+          label={t('episodes.addDetails')}
+          onPress={() => onOpen(episode)}
+        />
+        <Button
+          isCompact
+          variant="text"
+          icon="plus"
+          label={t('episodes.another.button')}
+          onPress={() => onAddAnother(episode)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 12, paddingBottom: 2 },
+  header: { borderWidth: 0, padding: 0 },
+  stopwatch: { fontVariant: ['tabular-nums'] },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 10 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 12 },
+  button: { flexGrow: 1, maxWidth: '100%' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

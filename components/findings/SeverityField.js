@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { ModuleField } from '../form/ModuleField';
+
+/** A finding's severity, shown as a scale module. onChange receives 0 to 10, or null. */
+export function SeverityField({ severity, onChange }) {
+  const { t } = useTranslation();
+  const module = {
+    id: 'severity',
+    fieldType: 'scale',
+    label: t('findings.editor.severity'),
+    lowLabel: t('findings.editor.severityLow'),
+    highLabel: t('findings.editor.severityHigh'),
+    icon: 'gauge',
+    color: 'red',
+  };
+  return <ModuleField module={module} input={severity} onChange={(_, input) => onChange(input)} />;
+}

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { MAX_LAB_NAME_LENGTH, MAX_LAB_UNIT_LENGTH } from '../../constants/findingLimits';
+import { splitComparator, toggleComparator } from '../../lib/labs/parseLabResult';
+import { ChipGroup } from '../findings/ChipGroup';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { FieldRow } from '../ui/FieldRow';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { LabFlagBadge } from './LabFlagBadge';
+
+// Values and bounds can be negative, and the iOS decimal pad has no minus sign.
+const NUMBER_KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  default: 'numeric',
+});
+const COMPARATORS = { less: '<', greater: '>' };
+
+/**
+ * The fields of one lab value. onChange receives the name of a LabRow field and its text, and
+ * getError the name of a field.
+ */
+export function LabRowCard({ row, number, flag, names, units, getError, onChange, onRemove }) {
+  const { t } = useTranslation();
+
+  function renderField(field, inputProps) {
+    return (
+      <TextField
+        label={t(`labs.${field}`)}
+        value={row[field]}
+        error={getError(field)}
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={(text) => onChange(field, text)}
+        {...inputProps}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="bodyStrong" style={styles.title}>
+          {t('labs.rowTitle', { number })}
+        </Text>
+        <IconButton
+          icon="trash-can-outline"
+          color="secondaryText"
+          label={t('labs.remove', { number })}
+          onPress={onRemove}
+        />
+      </View>
+      {renderField('name', { maxLength: MAX_LAB_NAME_LENGTH })}
+      {names.length > 0 && (
+        <ChipGroup>
+          {names.map((name) => (
+            <Chip key={name} role="button" label={name} onPress={() => onChange('name', name)} />
+          ))}
+        </ChipGroup>
+      )}
+      <FieldRow>
+        {renderField('result', { keyboardType: NUMBER_KEYBOARD_TYPE })}
+        {renderField('unit', { maxLength: MAX_LAB_UNIT_LENGTH, autoCapitalize: 'none' })}
+      </FieldRow>
+      <ChipGroup>
+        {Object.entries(COMPARATORS).map(([code, comparator]) => (
+          <Chip
+            key={code}
+            role="checkbox"
+            label={comparator}
+            aria-label={t(`labs.comparators.${code}`)}
+            isSelected={splitComparator(row.result).comparator === comparator}
+            onPress={() => onChange('result', toggleComparator(row.result, comparator))}
+          />
+        ))}
+        {units.map((unit) => (
+          <Chip key={unit} role="button" label={unit} onPress={() => onChange('unit', unit)} />
+        ))}
+      </ChipGroup>
+      <FieldRow>
+        {renderField('refLow', { keyboardType: NUMBER_KEYBOARD_TYPE })}
+        {renderField('refHigh', { keyboardType: NUMBER_KEYBOARD_TYPE })}
+      </FieldRow>
+      <Text variant="caption" color={row.isRangeRecalled ? 'teal' : 'secondaryText'}>
+        {t(row.isRangeRecalled ? 'labs.rangeRecalled' : 'labs.rangeHint')}
+      </Text>
+      <LabFlagBadge flag={flag} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingTop: 4 },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -12, marginBottom: -8 },
+  title: { flex: 1 },
+});
