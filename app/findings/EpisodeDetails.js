@@ -27,7 +27,7 @@ export function EpisodeDetails({ editor, modules, currentModuleIds, trackLayout 
           <ModuleField
             module={module}
             input={form.inputs[module.id]}
-            error={errors[`inputs.${module.id}`]}
+            error={editor.getInputError(module.id)}
             onChange={editor.changeInput}
           />
         </View>

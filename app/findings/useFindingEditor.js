@@ -53,13 +53,13 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
   }, 'findings.photos.failed');
 
   const [saveForm, isSaving] = useAction(async () => {
-    const { finding, errors } = parseForm();
-    if (finding === null) {
+    const result = parseForm();
+    if (result.finding === null) {
       setWasRefused(true);
-      onInvalid(Object.keys(errors)[0]);
+      onInvalid(Object.keys(result.errors)[0]);
       return;
     }
-    await saveFinding(services, finding);
+    await saveFinding(services, result.finding);
     services.haptics.signalSuccess();
     showToast({ message: t('findings.editor.saved') });
     leaveScreen();
@@ -73,12 +73,14 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
     leaveScreen();
   });
 
-  const errorEntries = Object.entries(wasRefused ? parseForm().errors : {});
+  const errors = wasRefused ? parseForm().errors : {};
   return {
     form,
     errors: Object.fromEntries(
-      errorEntries.map(([path, { key, parameters }]) => [path, t(key, parameters)]),
+      Object.entries(errors).map(([path, { key, parameters }]) => [path, t(key, parameters)]),
     ),
+    // ModuleField translates the InputError itself.
+    getInputError: (moduleId) => errors[`inputs.${moduleId}`]?.parameters,
     changeForm: (changes) => setForm((current) => ({ ...current, ...changes })),
     changeInput: (moduleId, input) =>
       setForm((current) => ({ ...current, inputs: { ...current.inputs, [moduleId]: input } })),

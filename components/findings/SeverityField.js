@@ -7,6 +7,7 @@ export function SeverityField({ severity, onChange }) {
   const { t } = useTranslation();
   const module = {
     id: 'severity',
+    key: 'severity',
     fieldType: 'scale',
     label: t('findings.editor.severity'),
     lowLabel: t('findings.editor.severityLow'),

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { saveTemplate } from '../../../actions/setup/saveTemplate';
+import {
+  createFindingsDiary,
+  openNewFinding,
+  openSavedFinding,
+  pressControl,
+  readFindings,
+  seedFindings,
+  typeText,
+} from '../../support/findings';
+import { pickDateTime } from '../../support/systemUi';
+
+const PULSE_QUESTION = { label: 'Pulse', fieldType: 'number', min: 30, max: 250 };
+
+async function createDiaryWithQuestion() {
+  const services = await createFindingsDiary({ conditionCode: 'dravet_syndrome' });
+  const template = await saveTemplate(services, 'episode', [PULSE_QUESTION]);
+  return { services, moduleId: template.modules[0].id };
+}
+
+test('an episode is recorded afterwards with its duration, severity, count and answers', async () => {
+  const { services, moduleId } = await createDiaryWithQuestion();
+  await openNewFinding(services);
+
+  await pressControl('button', /^Start time/);
+  await pickDateTime('06:15');
+  await pressControl('radio', 'Duration');
+  await typeText('Seconds', '40');
+  await pressControl('radio', 'Severity 7');
+  await pressControl('button', 'One more');
+  await typeText('Pulse', '120');
+  await pressControl('button', 'Save');
+
+  expect(await readFindings(services)).toMatchObject([
+    {
+      title: 'Seizure',
+      startAt: '2027-01-14T06:15:00+01:00',
+      endAt: '2027-01-14T06:15:40+01:00',
+      severity: 7,
+      episodeCount: 2,
+      values: { [moduleId]: 120 },
+    },
+  ]);
+});
+
+test('an invalid answer blocks saving with its message', async () => {
+  const { services } = await createDiaryWithQuestion();
+  await openNewFinding(services);
+
+  await typeText('Pulse', '999');
+  await pressControl('button', 'Save');
+
+  expect(screen.getByText('Please enter a value from 30 to 250.')).toBeOnTheScreen();
+});
+
+test('the answer to an archived question shows and survives a save', async () => {
+  const { services, moduleId } = await createDiaryWithQuestion();
+  await seedFindings(services, [
+    { type: 'episode', title: 'Seizure', values: { [moduleId]: 120 } },
+  ]);
+  await saveTemplate(services, 'episode', [{ label: 'Fell', fieldType: 'boolean' }]);
+  await openSavedFinding(services, 'Seizure');
+  expect(screen.getByLabelText('Pulse')).toHaveDisplayValue('120');
+
+  await typeText('Description', 'At school');
+  await pressControl('button', 'Save');
+
+  expect(await readFindings(services)).toMatchObject([
+    { description: 'At school', values: { [moduleId]: 120 } },
+  ]);
+});
+
+test('changing the type warns that the answers are not saved', async () => {
+  const { services } = await createDiaryWithQuestion();
+  await openNewFinding(services);
+  await typeText('Pulse', '120');
+
+  await pressControl('radio', 'Other');
+
+  expect(screen.getByText(/only saved with an episode/)).toBeOnTheScreen();
+});

@@ -1,0 +1,147 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createFindingsDiary,
+  openNewFinding,
+  openSavedFinding,
+  pressControl,
+  readFindings,
+  typeText,
+} from '../../support/findings';
+import { flushPromises, restartApp } from '../../support/renderApp';
+import { pickDateTime, pressDialogButton } from '../../support/systemUi';
+
+async function openNewVisit() {
+  const services = await createFindingsDiary();
+  await openNewFinding(services, 'Doctor visit');
+  await typeText('Title', 'Neurology');
+  await typeText('Description', 'Ask about sleep');
+  return services;
+}
+
+test.each([
+  ['an empty title', '  ', 'Please enter a title.'],
+  ['a title of 121 characters', 'a'.repeat(121), 'Please shorten the title to 120 characters.'],
+])('%s is refused and the input stays', async (_, title, message) => {
+  const services = await openNewVisit();
+
+  await typeText('Title', title);
+  await pressControl('button', 'Save');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(title, { normalizer: String });
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Ask about sleep');
+  expect(await readFindings(services)).toEqual([]);
+});
+
+test('an end before the start is refused until it is corrected', async () => {
+  await openNewVisit();
+  await pressControl('button', 'Add an end');
+  await pressControl('button', /^End time/);
+  await pickDateTime('09:00');
+  await pressControl('button', 'Save');
+  expect(screen.getByText('The end is before the start.')).toBeOnTheScreen();
+
+  await pressControl('button', /^End time/);
+  await pickDateTime('11:00');
+
+  expect(screen.queryByText('The end is before the start.')).toBeNull();
+});
+
+test('a visit can be saved for a future date', async () => {
+  const services = await openNewVisit();
+
+  await pressControl('button', /^Start date/);
+  await pickDateTime('2027-04-02');
+  await pressControl('button', 'Save');
+
+  expect(await readFindings(services)).toMatchObject([{ startAt: '2027-04-02T10:00:00+02:00' }]);
+});
+
+test('a double tap on Save stores one finding', async () => {
+  const services = await openNewVisit();
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await flushPromises();
+
+  expect(await readFindings(services)).toHaveLength(1);
+});
+
+test('a failed save shows a message and keeps the input', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const services = await openNewVisit();
+  services.databaseFaults.shouldFailWrites = true;
+
+  await pressControl('button', 'Save');
+  expect(screen.getByText('That could not be saved')).toBeOnTheScreen();
+  await pressDialogButton('OK');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Neurology');
+});
+
+test('leaving with changes asks first', async () => {
+  await openNewVisit();
+
+  await pressControl('button', 'Back');
+  await pressDialogButton('Keep editing');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Neurology');
+});
+
+test('leaving without changes does not ask', async () => {
+  await openSavedFinding(await createFindingsDiary({ findings: [{}] }), 'Check-up');
+
+  await pressControl('button', 'Back');
+
+  expect(screen.getByRole('heading', { name: 'Findings' })).toBeOnTheScreen();
+});
+
+test('discarded input does not return at the next launch', async () => {
+  const services = await openNewVisit();
+  await pressControl('button', 'Back');
+  await pressDialogButton('Discard changes');
+
+  await restartApp(services);
+
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
+test('unsaved changes to a finding return after the process ends', async () => {
+  const services = await createFindingsDiary({ findings: [{}] });
+  await openSavedFinding(services, 'Check-up');
+  await typeText('Title', 'Neurology');
+
+  await restartApp(services);
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Neurology');
+  expect(await readFindings(services)).toMatchObject([{ title: 'Check-up' }]);
+});
+
+test('editing the title in another time zone moves neither time', async () => {
+  const times = { startAt: '2027-01-12T23:59:45-05:00', endAt: '2027-01-13T00:00:25-05:00' };
+  const services = await createFindingsDiary({
+    findings: [{ type: 'episode', title: 'Seizure', ...times }],
+  });
+  await openSavedFinding(services, 'Seizure');
+
+  await typeText('Title', 'Seizure at the hotel');
+  await pressControl('button', 'Save');
+
+  expect(await readFindings(services)).toMatchObject([{ title: 'Seizure at the hotel', ...times }]);
+});
+
+test.each([
+  ['Delete', 0],
+  ['Cancel', 1],
+])('answering the deletion question with %s leaves %s findings', async (answer, findingCount) => {
+  const services = await createFindingsDiary({ findings: [{}] });
+  await openSavedFinding(services, 'Check-up');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete finding' }));
+  await pressDialogButton(answer);
+  await flushPromises();
+
+  expect(await readFindings(services)).toHaveLength(findingCount);
+});

@@ -1,0 +1,179 @@
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
+import {
+  createFindingsDiary,
+  openNewFinding,
+  openSavedFinding,
+  pressControl,
+  readFindings,
+  typeText,
+} from '../../support/findings';
+import { flushPromises, renderApp, restartApp, setAppState } from '../../support/renderApp';
+import { pressDialogButton } from '../../support/systemUi';
+
+async function createDiaryWithPhotos() {
+  const attachments = ['a', 'b'].map((id) => ({ id, fileName: `${id}.jpg` }));
+  const services = await createFindingsDiary({ findings: [{ attachments }] });
+  for (const { fileName } of attachments) await services.files.createFile('photos', fileName);
+  return services;
+}
+
+async function confirmButton(name, answer) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await pressDialogButton(answer);
+  await flushPromises();
+}
+
+test('a picker that returns six photos adds five and explains the limit', async () => {
+  const services = await createFindingsDiary();
+  const { pickPhotos } = services.photoPicker;
+  services.photoPicker.setSelectionCount(6);
+  services.photoPicker.pickPhotos = () => pickPhotos(6);
+  await openNewFinding(services);
+
+  await pressControl('button', 'Choose photos');
+
+  expect(await services.files.list('photos')).toHaveLength(5);
+  expect(screen.getByText(/^A finding holds up to 5 photos/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Take|Choose) photo/ })).toBeNull();
+});
+
+test('discarding a new finding removes its photo file', async () => {
+  const services = await createFindingsDiary();
+  await openNewFinding(services);
+  await pressControl('button', 'Take photo');
+
+  await confirmButton('Back', 'Discard changes');
+
+  expect(await services.files.list('photos')).toEqual([]);
+});
+
+test('a photo survives a failed save and is stored by the next one', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const services = await createFindingsDiary();
+  await openNewFinding(services);
+  await pressControl('button', 'Take photo');
+  services.databaseFaults.shouldFailWrites = true;
+  await confirmButton('Save', 'OK');
+  services.databaseFaults.shouldFailWrites = false;
+
+  await pressControl('button', 'Save');
+
+  const [{ attachments }] = await readFindings(services);
+  expect(await services.files.list('photos')).toEqual([attachments[0].fileName]);
+});
+
+test('a failed import shows a message and leaves no file', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const services = await createFindingsDiary();
+  await openNewFinding(services);
+  services.photoPicker.setSelectionCount(2);
+  // Two temporary files and the first import succeed.
+  services.files.failWrites(3);
+
+  await pressControl('button', 'Choose photos');
+  expect(screen.getByText('The photo could not be added')).toBeOnTheScreen();
+  await pressDialogButton('OK');
+  await pressControl('button', 'Back');
+
+  expect(await services.files.list('photos')).toEqual([]);
+});
+
+test('a removed photo is deleted on Save', async () => {
+  const services = await createDiaryWithPhotos();
+  await openSavedFinding(services, 'Check-up');
+  await confirmButton('Remove photo 1', 'Remove');
+
+  await pressControl('button', 'Save');
+
+  expect(await services.files.list('photos')).toEqual(['b.jpg']);
+});
+
+test('a removed photo stays when the change is discarded', async () => {
+  const services = await createDiaryWithPhotos();
+  await openSavedFinding(services, 'Check-up');
+  await confirmButton('Remove photo 1', 'Remove');
+
+  await confirmButton('Back', 'Discard changes');
+
+  expect(await services.files.list('photos')).toEqual(['a.jpg', 'b.jpg']);
+});
+
+test('photos are deleted with their finding', async () => {
+  const services = await createDiaryWithPhotos();
+  await openSavedFinding(services, 'Check-up');
+
+  await confirmButton('Delete finding', 'Delete');
+
+  expect(await services.files.list('photos')).toEqual([]);
+});
+
+test('a launch removes only the unreferenced photo files', async () => {
+  const services = await createDiaryWithPhotos();
+  await services.files.createFile('photos', 'orphan.jpg');
+
+  await renderApp({ services });
+  await flushPromises();
+
+  expect(await services.files.list('photos')).toEqual(['a.jpg', 'b.jpg']);
+});
+
+test('the input and all photos return when the process ends while the camera is open', async () => {
+  const services = await createFindingsDiary();
+  await openNewFinding(services, 'Lab result');
+  await typeText('Title', 'Blood test');
+  await pressControl('button', 'Choose photos');
+  services.photoPicker.takePhoto = () => new Promise(() => {});
+  fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
+  services.photoPicker.setPendingCount(1);
+
+  await restartApp(services);
+  await pressControl('button', 'Save');
+
+  const [{ title, attachments }] = await readFindings(services);
+  expect([title, attachments.length]).toEqual(['Blood test', 2]);
+  expect(await services.files.list('photos')).toEqual(attachments.map(({ fileName }) => fileName));
+});
+
+test('a denied camera permission hides only the camera button and links to the settings', async () => {
+  const services = await createFindingsDiary();
+  const openAppSettings = jest.spyOn(services.systemSettings, 'openAppSettings');
+  services.photoPicker.setPromptAnswer('denied');
+  await openNewFinding(services);
+
+  await pressControl('button', 'Take photo');
+  await pressControl('button', 'Open phone settings');
+
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Choose photos' })).toBeOnTheScreen();
+  expect(openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the camera button returns once the permission is granted in the settings', async () => {
+  const services = await createFindingsDiary();
+  services.photoPicker.setPermission('denied');
+  await openNewFinding(services);
+
+  services.photoPicker.setPermission('granted');
+  await setAppState(services, 'active');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+test('a photo that fails to load shows a placeholder', async () => {
+  await openSavedFinding(await createDiaryWithPhotos(), 'Check-up');
+
+  await fireEventAsync(screen.getAllByTestId('photo')[0], 'error', { nativeEvent: {} });
+
+  expect(screen.getByText('Photo not on this phone')).toBeOnTheScreen();
+});
+
+test('the viewer steps to the last photo', async () => {
+  await openSavedFinding(await createDiaryWithPhotos(), 'Check-up');
+  await pressControl('button', 'Photo 1 of 2');
+
+  await pressControl('button', 'Next photo');
+
+  expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
+});
