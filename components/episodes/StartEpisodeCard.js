@@ -16,14 +16,19 @@ function LastEpisodeLink({ episode, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const summary = formatFindingSummary(episode, 'dayMonth', useFormatter(), t);
+  const lastText = t('episodes.last', { summary });
   return (
-    <Touchable onPress={onPress} style={[styles.link, { borderColor: colors.border }]}>
+    <Touchable
+      aria-label={`${t('episodes.addDetails')}, ${lastText}`}
+      onPress={onPress}
+      style={[styles.link, { borderColor: colors.border }]}
+    >
       <View style={styles.linkTexts}>
         <Text variant="label" color="red">
           {t('episodes.addDetails')}
         </Text>
         <Text variant="caption" color="secondaryText">
-          {t('episodes.last', { summary })}
+          {lastText}
         </Text>
       </View>
       <Icon name="chevron-right" color="secondaryText" size={20} />
