@@ -171,7 +171,7 @@ test.each([
 test('escapes text that a spreadsheet would evaluate', async () => {
   const filePath = `${outputDirectory}.csv`;
 
-  await writeCsv(filePath, ['label', 'min'], [{ label: '=1+1', min: -1 }]);
+  await writeCsv(filePath, ['label', 'min'], [[{ label: '=1+1', min: -1 }]]);
 
   expect(await readFile(filePath, 'utf8')).toBe("label,min\n'=1+1,-1\n");
 });

@@ -1,6 +1,6 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import QueryStream from 'pg-query-stream';
+import Cursor from 'pg-cursor';
 import { withClient } from '../db/admin.js';
 import { buildCodebookRows, CODEBOOK_COLUMNS } from './codebook.js';
 import { TABLES } from './tables.js';
@@ -8,9 +8,13 @@ import { writeCsv } from './write-csv.js';
 
 const FETCH_ROW_COUNT = 1000;
 
-async function* streamTableRows(client, { query, buildRows }) {
-  const queryRows = client.query(new QueryStream(query, [], { batchSize: FETCH_ROW_COUNT }));
-  for await (const queryRow of queryRows) yield* buildRows(queryRow);
+async function* readRowChunks(client, { query, buildRows }) {
+  const cursor = client.query(new Cursor(query));
+  let queryRows;
+  do {
+    queryRows = await cursor.read(FETCH_ROW_COUNT);
+    yield queryRows.flatMap(buildRows);
+  } while (queryRows.length > 0);
 }
 
 async function writeTables(client, outputDirectory) {
@@ -18,7 +22,7 @@ async function writeTables(client, outputDirectory) {
   await client.query('begin isolation level repeatable read read only');
   for (const table of TABLES) {
     const filePath = join(outputDirectory, table.fileName);
-    await writeCsv(filePath, Object.keys(table.columns), streamTableRows(client, table));
+    await writeCsv(filePath, Object.keys(table.columns), readRowChunks(client, table));
   }
   await client.query('commit');
 }
@@ -30,7 +34,7 @@ export async function exportDataset(databaseUrl, outputDirectory) {
     await withClient(databaseUrl, (client) => writeTables(client, outputDirectory));
     // Only the codebook has non-ASCII text, which Excel misreads without a byte order mark.
     const codebookPath = join(outputDirectory, 'codebook.csv');
-    await writeCsv(codebookPath, CODEBOOK_COLUMNS, await buildCodebookRows(), {
+    await writeCsv(codebookPath, CODEBOOK_COLUMNS, [await buildCodebookRows()], {
       hasByteOrderMark: true,
     });
   } catch (error) {

@@ -26,14 +26,18 @@ const VALUE_COLUMNS = {
 
 const FINDING_FIELDS = ['severity', 'duration_minutes', 'count', 'lab_values'];
 
-const COLUMN_BY_TYPE = { number: 'value_number', boolean: 'value_boolean', string: 'value_code' };
-
-function buildValueRows(identifiers, moduleEntries) {
+function buildValueRows(record, moduleEntries) {
   return moduleEntries.flatMap(([moduleKey, value]) => {
-    const row = { ...identifiers, module_key: moduleKey };
     const scalars = Array.isArray(value) ? value : [value];
-    if (scalars.length === 0) return [row];
-    return scalars.map((scalar) => ({ ...row, [COLUMN_BY_TYPE[typeof scalar]]: scalar }));
+    return (scalars.length > 0 ? scalars : [null]).map((scalar) => ({
+      export_id: record.export_id,
+      finding_number: record.finding_number,
+      day_offset: record.day_offset,
+      module_key: moduleKey,
+      value_number: typeof scalar === 'number' ? scalar : null,
+      value_boolean: typeof scalar === 'boolean' ? scalar : null,
+      value_code: typeof scalar === 'string' ? scalar : null,
+    }));
   });
 }
 
@@ -57,7 +61,7 @@ export const TABLES = [
     fileName: 'entry_values.csv',
     columns: { ...EXPORT_ID_COLUMN, ...DAY_OFFSET_COLUMN, ...VALUE_COLUMNS },
     query: ENTRIES_QUERY,
-    buildRows: ({ payload, ...entry }) => buildValueRows(entry, Object.entries(payload)),
+    buildRows: (entry) => buildValueRows(entry, Object.entries(entry.payload)),
   },
   {
     fileName: 'findings.csv',
