@@ -20,7 +20,7 @@ export const DEMO_TEXTS = {
     vaccination: 'Flu vaccination',
     creatinine: 'Creatinine',
     colchicine: 'Colchicine',
-    perDay: 'a day',
+    perDay: 'once a day',
     questions: ['Is the higher dose working well enough?', 'Can I keep running twice a week?'],
   },
   de: {
@@ -43,7 +43,7 @@ export const DEMO_TEXTS = {
     vaccination: 'Grippeimpfung',
     creatinine: 'Kreatinin',
     colchicine: 'Colchicin',
-    perDay: 'am Tag',
+    perDay: 'einmal am Tag',
     questions: ['Wirkt die höhere Dosis gut genug?', 'Kann ich weiter zweimal die Woche laufen?'],
   },
 };

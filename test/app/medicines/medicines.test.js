@@ -3,7 +3,8 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { saveMedicine } from '../../../actions/medicines/saveMedicine';
 import { listDoses } from '../../../db/doses';
 import { listMedicines } from '../../../db/medicines';
-import { flushPromises, renderApp } from '../../support/renderApp';
+import { enterText, pressButton } from '../../support/controls';
+import { renderApp } from '../../support/renderApp';
 import { createDocumentationDiary } from '../../support/research';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
@@ -12,15 +13,6 @@ const NAPROXEN = {
   kind: 'as_needed',
   dosages: [{ amount: 500, unit: 'mg', frequency: '', startDate: '2026-06-01', endDate: null }],
 };
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-  await flushPromises();
-}
-
-async function typeInto(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
 
 async function openMedicines(medicine) {
   const services = await createDocumentationDiary();
@@ -35,9 +27,9 @@ test('a new medicine appears in the list', async () => {
   await openMedicines();
 
   await pressButton('Add a medicine');
-  await typeInto('Name', 'Colchicine');
-  await typeInto('Dose', '0,5');
-  await typeInto('How often (optional)', 'twice a day');
+  await enterText('Name', 'Colchicine');
+  await enterText('Dose', '0,5');
+  await enterText('How often (optional)', 'twice a day');
   await pressButton('Save');
 
   expect(await screen.findByText('0.5 mg, twice a day')).toBeOnTheScreen();
@@ -47,7 +39,7 @@ test('a missing name is reported beside its field, and the dose stays', async ()
   await openMedicines();
 
   await pressButton('Add a medicine');
-  await typeInto('Dose', '5');
+  await enterText('Dose', '5');
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent("Please enter the medicine's name.");
@@ -58,7 +50,7 @@ test('a dose change lists the earlier dose with its dates', async () => {
   await openMedicines(NAPROXEN);
 
   await pressButton(/As needed/);
-  await typeInto('Dose', '250');
+  await enterText('Dose', '250');
   await pressButton('Save');
   await pressButton(/As needed/);
 
@@ -69,7 +61,7 @@ test('leaving the editor with changes asks first', async () => {
   await openMedicines(NAPROXEN);
 
   await pressButton(/As needed/);
-  await typeInto('Dose', '250');
+  await enterText('Dose', '250');
   await pressButton('Back');
   await pressDialogButton('Keep editing');
 
@@ -101,7 +93,7 @@ test('a dose is recorded with another time and a lot number', async () => {
   await pressButton('Another time or amount');
   await pressButton('Time: 10:00');
   await pickDateTime('07:30');
-  await typeInto('Lot number (optional)', 'A7');
+  await enterText('Lot number (optional)', 'A7');
   await pressButton('Save');
 
   expect(await screen.findByText('14 Jan 2027, 07:30 · Lot A7')).toBeOnTheScreen();
