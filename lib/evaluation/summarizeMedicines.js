@@ -1,5 +1,6 @@
 import { sort } from 'd3-array';
 import { addDays, countDaysBetween } from '../dates';
+import { findDosageOnDate } from '../medicines/dosages';
 
 /**
  * date is the first day of the new dosage, or for 'stopped' the last day of the old one.
@@ -43,10 +44,9 @@ export function listMedicineChanges(medicines, { startDate, endDate }) {
  * @param {Record<string, number>} doseCounts The number of doses taken, by medicine ID.
  */
 export function listCurrentMedicines(medicines, doseCounts, date) {
-  return medicines.flatMap(({ id, name, kind, dosages }) => {
-    const dosage = dosages.find(
-      ({ startDate, endDate }) => startDate <= date && (endDate === null || endDate >= date),
-    );
+  return medicines.flatMap((medicine) => {
+    const { id, name, kind } = medicine;
+    const dosage = findDosageOnDate(medicine, date);
     return dosage ? { id, name, kind, dosage, doseCount: doseCounts[id] ?? 0 } : [];
   });
 }
