@@ -7,6 +7,7 @@ import { EvaluationPlaceholder } from '../../components/evaluation/EvaluationPla
 import { RangeSelector } from '../../components/evaluation/RangeSelector';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { ExclusionNotice } from '../../components/report/ExclusionNotice';
 import { ExportButton } from '../../components/report/ExportButton';
 import { OptionsButton } from '../../components/report/OptionsButton';
 import { useFormatter } from '../../context/FormatterContext';
@@ -63,6 +64,7 @@ export function EvaluationScreen({ navigation }) {
                 onChange={(nextRange) => setSelection({ customRange: nextRange })}
               />
             )}
+            {evaluation && <ExclusionNotice />}
           </RangeSelector>
         }
         placeholder={

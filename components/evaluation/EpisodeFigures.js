@@ -38,5 +38,5 @@ export function EpisodeFigures({ evaluation }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, paddingTop: 10, borderTopWidth: 1 },
-  figure: { flexBasis: '33%', flexGrow: 1, paddingRight: 6 },
+  figure: { flexBasis: '33%', flexGrow: 1, paddingRight: 10 },
 });

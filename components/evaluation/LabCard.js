@@ -11,6 +11,7 @@ import { ChartLegend } from '../charts/ChartLegend';
 import { SelectableChart } from '../charts/SelectableChart';
 import { useChart } from '../charts/useChart';
 import { LabFlagBadge } from '../labs/LabFlagBadge';
+import { joinFacts } from './formatSubtitle';
 import { SummaryCard } from './SummaryCard';
 
 const CHART_HEIGHT = 120;
@@ -25,13 +26,11 @@ export function LabCard({ evaluation, series, chartWidth }) {
   );
   const chart = useChart(createChart, chartWidth, CHART_HEIGHT);
   const range = formatLabRange(latest, formatter);
-  const subtitle = [
+  const subtitle = joinFacts([
     range && t('evaluation.labs.range', { range }),
     t('evaluation.labs.valueCount', { count: points.length }),
     flaggedCount > 0 && t('evaluation.labs.flaggedCount', { flaggedCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   function formatPoint(pointIndex) {
     const point = points[pointIndex];

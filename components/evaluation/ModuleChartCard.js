@@ -26,7 +26,7 @@ export function ModuleChartCard({ evaluation, summary, hasLegend, chartWidth }) 
   const chart = useChart(createChart, chartWidth, CHART_HEIGHT);
   const statistics =
     summary.kind === 'numeric' ? formatStatistics(summary, { t, formatter }) : null;
-  const subtitle = formatSubtitle(summary, t, statistics && t('evaluation.minMax', statistics));
+  const subtitle = formatSubtitle(summary, t, statistics);
   const meanText = statistics ? `${t('evaluation.average')} ${statistics.mean} · ` : '';
 
   function formatPoint(pointIndex) {

@@ -6,7 +6,7 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 
 const PRESET_DAY_COUNTS = [7, 30, 90];
 
-/** dayCount is undefined while the range is custom. children are the custom range's fields. */
+/** dayCount is undefined while the range is custom. children appear under the control. */
 export function RangeSelector({ dayCount, onSelectDayCount, onSelectCustom, children }) {
   const { t } = useTranslation();
   const options = [

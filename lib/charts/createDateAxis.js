@@ -1,12 +1,13 @@
 import { range as listIntegers } from 'd3-array';
 import { addDays, addMonths, countDaysBetween, getMonthStart } from '../dates';
-import { roundCoordinate } from './paths';
+import { createSegmentPath, roundCoordinate } from './paths';
 
 const MAX_DAYS_FOR_DAY_TICKS = 120;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240, 600];
 // The width of a label and its spacing, in multiples of the font size.
 const LABEL_SLOT_EMS = 6;
 const HALF_LABEL_EMS = 2.4;
+const TICK_MARK_LENGTH = 3;
 
 function listDayTicks({ range, dayCount }, maxTickCount, formatter) {
   const tickCount = Math.min(dayCount, maxTickCount >= 7 ? 7 : 3);
@@ -62,8 +63,16 @@ export function createDateAxis(timeline, frame, formatter) {
   const getX = (dayIndex) => frame.left + (dayIndex + 0.5) * dayWidth;
   const maxTickCount = Math.floor(plotWidth / (frame.size.fontSize * LABEL_SLOT_EMS));
   const listTicks = timeline.dayCount <= MAX_DAYS_FOR_DAY_TICKS ? listDayTicks : listMonthTicks;
-  const labels = listTicks(timeline, maxTickCount, formatter).map(({ dayIndex, text }) =>
-    createAxisLabel(frame, getX(dayIndex), text),
-  );
-  return { dayWidth, getX, labels };
+  const ticks = listTicks(timeline, maxTickCount, formatter).map(({ dayIndex, text }) => ({
+    x: getX(dayIndex),
+    text,
+  }));
+  return {
+    dayWidth,
+    getX,
+    labels: ticks.map(({ x, text }) => createAxisLabel(frame, x, text)),
+    tickMarks: ticks.map(({ x }) =>
+      createSegmentPath(x, frame.bottom, x, frame.bottom + TICK_MARK_LENGTH),
+    ),
+  };
 }

@@ -34,6 +34,7 @@ export function createDayStrip(timeline, size, { formatter }) {
       baseline: [
         createSegmentPath(frame.left, frame.bottom - 0.5, frame.right, frame.bottom - 0.5),
       ],
+      tickMark: dateAxis.tickMarks,
       freeDay: drawDays('free', freeDayTop),
       episodeDay: drawDays('episode', frame.top),
       changeMarker: createChangeMarks(timeline, dateAxis, frame).changeMarker,

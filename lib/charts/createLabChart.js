@@ -14,18 +14,28 @@ import {
 
 const MAX_POINTS_FOR_LARGE_MARKERS = 40;
 
-/** Ranges differ between laboratories, so each extends only halfway to the neighboring values. */
+/** Ranges differ between laboratories, so a band ends halfway to a value with another range. */
 function listReferenceBands({ points, getX, getY, frame }) {
-  const getBorderX = (first, second) => getX((first.dayIndex + second.dayIndex) / 2);
-  return points.flatMap((point, index) => {
-    if (point.refLow === null && point.refHigh === null) return [];
-    return createRectanglePath(
-      index === 0 ? frame.left : getBorderX(points[index - 1], point),
-      point.refHigh === null ? frame.top : getY(point.refHigh),
-      index === points.length - 1 ? frame.right : getBorderX(point, points[index + 1]),
-      point.refLow === null ? frame.bottom : getY(point.refLow),
-    );
+  const bands = [];
+  let left = frame.left;
+  points.forEach(({ dayIndex, refLow, refHigh }, index) => {
+    const next = points[index + 1];
+    if (next?.refLow === refLow && next.refHigh === refHigh) return;
+    const right = next ? getX((dayIndex + next.dayIndex) / 2) : frame.right;
+    if (refLow !== null || refHigh !== null) {
+      const top = refHigh === null ? frame.top : getY(refHigh);
+      bands.push(
+        createRectanglePath(left, top, right, refLow === null ? frame.bottom : getY(refLow)),
+      );
+    }
+    left = right;
   });
+  return bands;
+}
+
+/** A range that has only an upper bound is drawn from 0. */
+function listExtremes({ value, refLow, refHigh }) {
+  return [value, refHigh, refLow === null && refHigh !== null ? 0 : refLow];
 }
 
 function drawMarkers({ points, getX, getY }) {
@@ -52,7 +62,7 @@ function drawMarkers({ points, getX, getY }) {
 export function createLabChart({ points }, timeline, size, { formatter }) {
   const frame = createFrame(size);
   const dateAxis = createDateAxis(timeline, frame, formatter);
-  const [min, max] = extent(points.flatMap((point) => [point.value, point.refLow, point.refHigh]));
+  const [min, max] = extent(points.flatMap(listExtremes));
   const valueAxis = createValueAxis(listNumberTicks(min, max, formatter), frame);
   const plot = { points, getX: dateAxis.getX, getY: valueAxis.getY, frame };
   const vertices = points.map(({ dayIndex, value }) => [plot.getX(dayIndex), plot.getY(value)]);
@@ -63,6 +73,7 @@ export function createLabChart({ points }, timeline, size, { formatter }) {
       referenceBand: listReferenceBands(plot),
       episodeShade: listEpisodeShades(timeline, dateAxis, frame),
       grid: valueAxis.gridLines,
+      tickMark: dateAxis.tickMarks,
       ...createChangeMarks(timeline, dateAxis, frame),
       line: points.length > 1 ? [createLinePath(vertices)] : [],
       ...drawMarkers(plot),

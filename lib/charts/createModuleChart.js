@@ -10,9 +10,10 @@ import {
 import { createCirclePath, createLinePath, createRectanglePath, mergePaths } from './paths';
 import { reduceToBuckets } from './reduceToBuckets';
 
-const MIN_DAY_WIDTH = 2;
+const MIN_DAY_WIDTH = 1.25;
 const MIN_BUCKET_WIDTH = 5;
 const MIN_DAY_WIDTH_FOR_DOTS = 6;
+const MIN_STEP_FOR_THICK_LINE = 3;
 const DOT_RADIUS = 2.25;
 
 function listValueTicks({ module, min, max }, { formatter, t }) {
@@ -37,7 +38,7 @@ function toMinutePoint({ dayIndex, value }) {
 
 /** Times of day are not joined or averaged: 23:50 and 00:10 are 20 minutes apart. */
 function drawTimes({ points, getX, getY }, dayWidth) {
-  const radius = dayWidth >= MIN_DAY_WIDTH ? DOT_RADIUS : 1.25;
+  const radius = dayWidth >= MIN_DAY_WIDTH_FOR_DOTS ? DOT_RADIUS : 1.25;
   const dots = points.map(({ dayIndex, value }) =>
     createCirclePath(Math.round(getX(dayIndex)), Math.round(getY(value)), radius),
   );
@@ -46,7 +47,8 @@ function drawTimes({ points, getX, getY }, dayWidth) {
 
 function drawNumbers({ points, getX, getY, frame }, dayWidth, bucketSize) {
   const buckets = reduceToBuckets(points, bucketSize);
-  const subpaths = { spread: [], line: [], dot: [] };
+  const spread = [];
+  const dot = [];
   const vertices = [];
 
   buckets.forEach((bucket, position) => {
@@ -59,13 +61,14 @@ function drawNumbers({ points, getX, getY, frame }, dayWidth, bucketSize) {
     if (hasLeftNeighbor || hasRightNeighbor) vertices.push(vertex);
     if (hasLeftNeighbor && !hasRightNeighbor) vertices.push(null);
     if (dayWidth >= MIN_DAY_WIDTH_FOR_DOTS || !(hasLeftNeighbor || hasRightNeighbor)) {
-      subpaths.dot.push(createCirclePath(...vertex, DOT_RADIUS));
+      dot.push(createCirclePath(...vertex, DOT_RADIUS));
     }
     if (bucket.max > bucket.min) {
-      subpaths.spread.push(createRectanglePath(left, getY(bucket.max), right, getY(bucket.min)));
+      spread.push(createRectanglePath(left, getY(bucket.max), right, getY(bucket.min)));
     }
   });
-  return { ...subpaths, line: [createLinePath(vertices)] };
+  const lineRole = bucketSize * dayWidth >= MIN_STEP_FOR_THICK_LINE ? 'line' : 'thinLine';
+  return { spread, [lineRole]: [createLinePath(vertices)], dot };
 }
 
 /**
@@ -92,6 +95,7 @@ export function createModuleChart(summary, timeline, size, { formatter, t }) {
     paths: mergePaths({
       episodeShade: listEpisodeShades(timeline, dateAxis, frame),
       grid: valueAxis.gridLines,
+      tickMark: dateAxis.tickMarks,
       ...createChangeMarks(timeline, dateAxis, frame),
       ...(isTime ? drawTimes(plot, dayWidth) : drawNumbers(plot, dayWidth, bucketSize)),
     }),

@@ -8,7 +8,7 @@ const SWATCH_PATHS = {
   freeDay: 'M2,6H8V10H2Z',
   baseline: 'M0,9H10',
   episodeShade: SQUARE,
-  referenceBand: SQUARE,
+  referenceBand: 'M0.5,2.5H9.5V7.5H0.5Z',
   spread: SQUARE,
   changeMarker: 'M1,2H9L5,10Z',
   flagMarker: 'M0,10H10L5,0Z',

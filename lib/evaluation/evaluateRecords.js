@@ -82,6 +82,7 @@ export function evaluateRecords(records, currentTimestamp, t) {
     unsavedDraftCount: countUnsavedDrafts(records),
     dayStates,
     episodes: tracksEpisodes ? episodes : null,
+    episodeModuleIds: modules.filter(isEpisodeModule).map((module) => module.id),
     preceding,
     monthlyEpisodes: getMonthlyEpisodes(period, dayStates, episodes),
     moduleSummaries,

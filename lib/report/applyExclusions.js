@@ -40,9 +40,7 @@ function removeEpisodeDays(evaluation) {
 
 function removeModules(evaluation, moduleIds) {
   const isIncluded = ({ module }) => !moduleIds.includes(module.id);
-  const removesEpisodeModule = evaluation.moduleSummaries.some(
-    (summary) => isEpisodeModule(summary.module) && !isIncluded(summary),
-  );
+  const removesEpisodeModule = evaluation.episodeModuleIds.some((id) => moduleIds.includes(id));
   return mapEpisodes(
     filterSummaries(removesEpisodeModule ? removeEpisodeDays(evaluation) : evaluation, isIncluded),
     (episodes) => ({ ...episodes, tallies: episodes.tallies.filter(isIncluded) }),

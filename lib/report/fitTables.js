@@ -25,6 +25,9 @@ export function fitTables(tables, availableHeight) {
     return true;
   }
 
+  tables.forEach((table, tableIndex) => {
+    if (table.hasPriority) table.rows.forEach(() => addNextRow(table, tableIndex));
+  });
   let hasAddedRow = true;
   while (hasAddedRow) hasAddedRow = tables.map(addNextRow).includes(true);
   return { rowCounts, remainingHeight };

@@ -33,7 +33,9 @@ function renderLabValues({ labValues }, localization) {
     const text = `${labValue.name} ${formatFlaggedLabValue(labPoint, localization)}`;
     const range = formatLabRange(labValue, localization.formatter);
     const className = isOutOfRange(labPoint) ? 'flagged' : '';
-    return html`<span class="${className}">${text}</span>${range && ` (${range})`}`;
+    return html`<span class="lab"
+      ><span class="${className}">${text}</span>${range && ` (${range})`}</span
+    >`;
   });
   return joinMarkup(parts, ' · ');
 }

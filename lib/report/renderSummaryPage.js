@@ -20,16 +20,26 @@ import { renderTable } from './table';
 
 const hasRows = (table) => table.rows.length > 0;
 
-function renderFittingRows(table, rowCount, t) {
+function renderFittingRows(table, rowCount, referenceKey, t) {
   const omittedCount = table.rows.length - rowCount;
   const footer =
-    omittedCount > 0 && html`<p class="strong">${t('report.more', { count: omittedCount })}</p>`;
+    omittedCount > 0 && html`<p class="strong">${t(referenceKey, { rowCount: omittedCount })}</p>`;
   return renderTable({ ...table, rows: table.rows.slice(0, rowCount) }, footer);
 }
 
-function renderOmittedRows(table, rowCount, t) {
-  const title = t('report.continued', { title: table.title });
-  return renderTable({ ...table, title, rows: table.rows.slice(rowCount) });
+function listContinuations(tables, rowCounts, t) {
+  return tables
+    .map((table, index) => ({
+      ...table,
+      title: t('report.continued', { title: table.title }),
+      rows: table.rows.slice(rowCounts[index]),
+    }))
+    .filter(hasRows);
+}
+
+function fitsOnOnePage(tables, pageHeight) {
+  const { rowCounts } = fitTables(tables, pageHeight);
+  return tables.every((table, index) => table.rows.length === rowCounts[index]);
 }
 
 /** Beside episode figures, symptoms only fill spare room. The statistics table has them all. */
@@ -63,10 +73,10 @@ export function renderSummaryPage(report, localization) {
     createLabTable(evaluation, localization),
     createQuestionTable(report.questions, t),
   ].filter(hasRows);
-  const { rowCounts, remainingHeight } = fitTables(
-    tables,
-    SUMMARY_PAGE_HEIGHTS[paperSize] - fixedHeight,
-  );
+  const pageHeight = SUMMARY_PAGE_HEIGHTS[paperSize];
+  const { rowCounts, remainingHeight } = fitTables(tables, pageHeight - fixedHeight);
+  const continuations = listContinuations(tables, rowCounts, t);
+  const referenceKey = fitsOnOnePage(continuations, pageHeight) ? 'report.more' : 'report.moreFrom';
 
   const hasBars = evaluation.monthlyEpisodes !== null && hasSection('charts');
   const bars = hasBars ? createMonthlyBars(evaluation, localization) : null;
@@ -77,11 +87,11 @@ export function renderSummaryPage(report, localization) {
     page: html`<div class="summary">
       ${[header, figures, strip, fittingBars].map((block) => block?.markup)}
       ${!leadsWithSymptoms && symptomTables.map((table) => renderSpareSymptoms(table, spareHeight))}
-      ${tables.map((table, index) => renderFittingRows(table, rowCounts[index], t))}
+      ${tables.map((table, index) => renderFittingRows(table, rowCounts[index], referenceKey, t))}
       ${footnote.markup}
     </div>`,
     overflow: [
-      ...tables.map((table, index) => renderOmittedRows(table, rowCounts[index], t)),
+      ...continuations.map((table) => renderTable(table)),
       fittingBars ? null : bars?.markup,
     ],
   };

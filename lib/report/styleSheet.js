@@ -54,6 +54,7 @@ export const STYLE_SHEET = html`<style>
   .muted { color: ${muted}; }
   .small { font-size: 10px; color: ${muted}; }
   .compact { font-size: 10px; line-height: 13px; }
+  .lab { display: inline-block; max-width: 100%; }
   .note { white-space: pre-line; }
   .footnote { padding-top: 10px; }
 </style>`;

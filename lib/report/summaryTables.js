@@ -12,7 +12,7 @@ import { renderChart } from './renderChart';
 
 const MAX_SYMPTOM_COUNT = 5;
 const SPARKLINE_SIZE = { width: 180, height: 24, fontSize: 0 };
-const SPARKLINE_ROLES = ['episodeShade', 'spread', 'line', 'dot'];
+const SPARKLINE_ROLES = ['episodeShade', 'spread', 'line', 'thinLine', 'dot'];
 
 function createSparklineCell(summary, evaluation, localization) {
   const chart = createModuleChart(summary, evaluation, SPARKLINE_SIZE, localization);
@@ -55,7 +55,7 @@ export function createSymptomTable(evaluation, localization) {
 export function createMedicineTable({ currentMedicines, range }, { t, formatter }) {
   return {
     title: t('report.medicines', { date: formatter.formatDate(range.endDate, 'medium') }),
-    columnWidths: [190, 230, 230],
+    columnWidths: [220, 210, 220],
     rows: currentMedicines.map(({ name, kind, dosage, doseCount }) => {
       const usage =
         kind === 'as_needed'
@@ -70,7 +70,7 @@ export function createMedicineTable({ currentMedicines, range }, { t, formatter 
 export function createChangeTable({ medicineChanges }, localization) {
   return {
     title: localization.t('evaluation.medicineChanges.title'),
-    columnWidths: [190, 360, 100],
+    columnWidths: [220, 330, 100],
     rows: medicineChanges.map((change) => [
       { text: change.name, className: 'strong' },
       formatMedicineChange(change, localization),
@@ -90,7 +90,7 @@ export function createLabTable({ labSeries }, localization) {
   const { t, formatter } = localization;
   return {
     title: t('report.latestLabs'),
-    columnWidths: [120, 180, 75, 95, 180],
+    columnWidths: [135, 180, 70, 90, 175],
     columnTitles: ['analyte', 'latest', 'range', 'date', 'previous'].map((column) =>
       t(`report.columns.${column}`),
     ),
@@ -111,6 +111,7 @@ export function createQuestionTable(questions, t) {
   return {
     title: t('report.questions'),
     columnWidths: [22, 628],
+    hasPriority: true,
     rows: questions.map((question, index) => [
       { text: `${index + 1}.`, className: 'strong' },
       question,

@@ -21,6 +21,7 @@ import {
  * @property {number[]} columnWidths
  * @property {string[]} [columnTitles]
  * @property {Cell[][]} rows
+ * @property {boolean} [hasPriority] On page 1, its rows are placed before those of other tables.
  */
 
 function renderCell(cell, width) {
