@@ -5,7 +5,7 @@ import { IconButton } from '../ui/IconButton';
 import { RowGroup } from '../ui/RowGroup';
 
 const TABLE_ICONS = {
-  entries: 'book-open-outline',
+  entries: 'book-open-variant-outline',
   findings: 'clipboard-pulse-outline',
   'lab-values': 'test-tube',
   medicines: 'pill',

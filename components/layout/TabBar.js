@@ -10,9 +10,9 @@ import { Touchable } from '../ui/Touchable';
 const LABEL_MAX_FONT_SCALE = 1.15;
 
 const TAB_ICONS = {
-  Diary: { selected: 'book-open-variant', unselected: 'book-open-outline' },
+  Diary: { selected: 'book-open-variant', unselected: 'book-open-variant-outline' },
   Findings: { selected: 'clipboard-pulse', unselected: 'clipboard-pulse-outline' },
-  Evaluation: { selected: 'chart-box', unselected: 'chart-box-outline' },
+  Evaluation: { selected: 'chart-areaspline', unselected: 'chart-line' },
   Settings: { selected: 'cog', unselected: 'cog-outline' },
 };
 
