@@ -35,7 +35,10 @@ module.exports = function getAppConfig() {
     locales: { en: './assets/permissions/en.json', de: './assets/permissions/de.json' },
     ios: {
       bundleIdentifier: APP_ID,
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APP_ID,

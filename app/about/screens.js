@@ -1,1 +1,3 @@
-export const ABOUT_SCREENS = {};
+import { AboutScreen } from './AboutScreen';
+
+export const ABOUT_SCREENS = { About: AboutScreen };

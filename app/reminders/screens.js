@@ -1,1 +1,3 @@
-export const REMINDERS_SCREENS = {};
+import { RemindersScreen } from './RemindersScreen';
+
+export const REMINDERS_SCREENS = { Reminders: RemindersScreen };
