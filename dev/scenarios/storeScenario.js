@@ -17,6 +17,8 @@ export function storeScenario(services, { entries, findings, medicines, doses, s
   const addId = (record) => ({ id: createId(), ...record });
 
   return database.write(async (connection) => {
+    // The default 2 MB cache would spill to the browser's slow file system for most rows.
+    await connection.execAsync('PRAGMA cache_size = -100000');
     const template = await getCurrentTemplate(connection, 'daily');
     const modules = await listModules(connection);
     const moduleIdsByKey = new Map(modules.map((module) => [module.key, module.id]));
@@ -25,28 +27,33 @@ export function storeScenario(services, { entries, findings, medicines, doses, s
         Object.entries(values).map(([key, value]) => [moduleIdsByKey.get(key), value]),
       );
 
-    for (const entry of entries) {
-      const createdAt = createTimestamp(entry.date, '20:00', clock.getTimeZone());
-      await upsertEntry(connection, {
-        ...addId(entry),
-        templateVersionId: template.id,
-        values: keyByModuleId(entry.values),
-        createdAt,
-        updatedAt: createdAt,
-      });
-    }
-    for (const { values, labValues = [], ...finding } of findings) {
-      const children = { values: keyByModuleId(values), labValues: labValues.map(addId) };
-      await upsertFinding(connection, createFinding({ ...addId(finding), ...children }));
-    }
-    for (const medicine of medicines) {
-      const createdAt = getCurrentTimestamp(clock);
-      const dosages = medicine.dosages.map(addId);
-      await upsertMedicine(connection, { ...medicine, createdAt, dosages });
-    }
-    for (const dose of doses) {
-      await upsertDose(connection, { findingId: null, lotNumber: '', ...addId(dose) });
-    }
+    // Independent records are sent together, which hides the round trips to SQLite's worker.
+    await Promise.all([
+      ...entries.map((entry) => {
+        const createdAt = createTimestamp(entry.date, '20:00', clock.getTimeZone());
+        return upsertEntry(connection, {
+          ...addId(entry),
+          templateVersionId: template.id,
+          values: keyByModuleId(entry.values),
+          createdAt,
+          updatedAt: createdAt,
+        });
+      }),
+      ...findings.map(({ values, labValues = [], ...finding }) => {
+        const children = { values: keyByModuleId(values), labValues: labValues.map(addId) };
+        return upsertFinding(connection, createFinding({ ...addId(finding), ...children }));
+      }),
+      ...medicines.map((medicine) => {
+        const createdAt = getCurrentTimestamp(clock);
+        const dosages = medicine.dosages.map(addId);
+        return upsertMedicine(connection, { ...medicine, createdAt, dosages });
+      }),
+    ]);
+    await Promise.all(
+      doses.map((dose) =>
+        upsertDose(connection, { findingId: null, lotNumber: '', ...addId(dose) }),
+      ),
+    );
     await updateSettings(connection, {
       isOnboarded: true,
       wasReminderOffered: true,
