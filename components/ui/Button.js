@@ -52,6 +52,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 50,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
