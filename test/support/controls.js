@@ -1,9 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { flushPromises } from './renderApp';
 
 export async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  // fireEventAsync awaits the handler, which never settles while it waits for a dialog.
+  fireEvent.press(await screen.findByRole(role, { name }));
   await flushPromises();
 }
 
