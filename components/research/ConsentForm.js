@@ -34,7 +34,7 @@ export function ConsentForm({ existingRecordCount, today, onAccept, onDecline })
     <>
       <ScrollContent
         ref={scrollViewRef}
-        onContentSizeChange={hasError ? scrollToAgreement : undefined}
+        onContentSizeChange={() => hasError && scrollToAgreement()}
       >
         <ConsentText />
         <ConsentOptions
