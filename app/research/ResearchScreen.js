@@ -24,7 +24,8 @@ export function ResearchScreen({ navigation }) {
       <StackHeader title={t('research.title')} />
       <QueryContent query={query}>
         {(status) => (
-          <ScrollContent>
+          // The key resets the scroll position, so a withdrawal's banner is in view.
+          <ScrollContent key={status.state}>
             {status.isWithdrawalPending && (
               <Banner
                 icon="clock-outline"

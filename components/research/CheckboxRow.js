@@ -39,7 +39,13 @@ export function CheckboxRow({ label, description, isChecked, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: 12, padding: PAGE_PADDING },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: PAGE_PADDING,
+  },
   boxFrame: { pointerEvents: 'none' },
   box: { width: 24, height: 24, borderRadius: 6 },
   texts: { flex: 1, gap: 2 },

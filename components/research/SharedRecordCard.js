@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FINDING_TYPES } from '../../constants/findingTypes';
 import { useFormatter } from '../../context/FormatterContext';
+import { useTheme } from '../../context/ThemeContext';
 import { describeRecord } from '../../lib/research/describeRecord';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -41,6 +42,7 @@ function RecordValues({ record, modules }) {
 export const SharedRecordCard = memo(function SharedRecordCard({ item, modules, isRaw }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isLargeText } = useTheme();
   const { record, date, isSent } = item;
   const findingType = record.key === 'entry' ? null : record.key.replace('finding_', '');
   const kind = t(findingType ? `findings.types.${findingType}` : 'research.shared.entry');
@@ -48,7 +50,9 @@ export const SharedRecordCard = memo(function SharedRecordCard({ item, modules, 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconCircle {...(FINDING_TYPES[findingType] ?? ENTRY_APPEARANCE)} size={40} />
+        {!isLargeText && (
+          <IconCircle {...(FINDING_TYPES[findingType] ?? ENTRY_APPEARANCE)} size={40} />
+        )}
         <View style={styles.titleRow}>
           <View style={styles.shrinkable}>
             <Text role="heading" aria-level={3} variant="bodyStrong">

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { uploadPendingBatches } from '../../actions/research/uploadPendingBatches';
+import { pressButton, pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { createResearchDiary, readResearchStatus, storeEntry } from '../support/research';
-import { confirmWithdrawal, openResearchScreen, pressControl } from '../support/researchScreens';
+import { confirmWithdrawal, openResearchScreen } from '../support/researchScreens';
 
 test('Withdraw clears the queue and the server, switches the mode and keeps the diary', async () => {
   const services = await createResearchDiary();
@@ -21,7 +22,7 @@ test('Withdraw clears the queue and the server, switches the mode and keeps the 
   expect((await readResearchStatus(services)).queuedCount).toBe(0);
   expect(services.researchServer.listRecords()).toEqual([]);
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
   await pressControl('tab', 'Diary');
   expect(await screen.findByText('2-day streak')).toBeOnTheScreen();
 });

@@ -1,26 +1,22 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from './controls';
 import { flushPromises } from './renderApp';
 import { pressDialogButton } from './systemUi';
 
-export async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-  await flushPromises();
-}
-
 export async function openResearchScreen() {
   await pressControl('tab', 'Settings');
-  await pressControl('button', /^Research/);
+  await pressButton(/^Research/);
 }
 
 export async function saveTodayWithPain(pain) {
-  await pressControl('button', 'New entry');
+  await pressButton('New entry');
   await pressControl('radio', `Pain ${pain}`);
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 }
 
 export async function confirmWithdrawal() {
-  await pressControl('button', 'Withdraw');
+  await pressButton('Withdraw');
   await pressDialogButton('Withdraw');
   await flushPromises();
 }

@@ -1,23 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../support/controls';
 import { createTestDiary } from '../../support/createTestDiary';
 import { openModeChoice } from '../../support/onboarding';
 import { renderApp } from '../../support/renderApp';
 import { createDocumentationDiary, readResearchStatus, storeEntry } from '../../support/research';
-import { openResearchScreen, pressControl } from '../../support/researchScreens';
+import { openResearchScreen } from '../../support/researchScreens';
 
 async function openConsentFromSettings() {
   const services = await createDocumentationDiary({ conditionCode: 'dravet_syndrome' });
   await storeEntry(services, '2027-01-13', { sleep: 450 });
   await renderApp({ services });
   await openResearchScreen();
-  await pressControl('button', 'Read about taking part');
+  await pressButton('Read about taking part');
   return services;
 }
 
 async function acceptConsent() {
   await pressControl('checkbox', /^I have read this/);
-  await pressControl('button', 'Accept');
+  await pressButton('Accept');
 }
 
 test('all three boxes start unticked', async () => {
@@ -29,7 +30,7 @@ test('all three boxes start unticked', async () => {
 test('Accept without the consent box shows an error and creates no identity', async () => {
   const services = await openConsentFromSettings();
 
-  await pressControl('button', 'Accept');
+  await pressButton('Accept');
 
   expect(screen.getByRole('alert', { name: 'Tick this box to take part.' })).toBeOnTheScreen();
   expect(services.secureStorage.items.size).toBe(0);
@@ -46,7 +47,7 @@ test('the consent box alone shares neither the condition nor earlier entries', a
 
 test('the optional choices reach the server', async () => {
   const services = await openConsentFromSettings();
-  await pressControl('button', 'Year of birth: Not given');
+  await pressButton('Year of birth: Not given');
   await pressControl('radio', '1980–1989');
   await pressControl('checkbox', /^Also share my condition/);
   await pressControl('checkbox', /^Also share what I have recorded/);
@@ -62,20 +63,20 @@ test('the optional choices reach the server', async () => {
 test('Decline returns to documentation mode', async () => {
   await openConsentFromSettings();
 
-  await pressControl('button', 'Decline');
+  await pressButton('Decline');
 
   expect(await screen.findByRole('heading', { name: 'Documentation only' })).toBeOnTheScreen();
 });
 
 test.each([
   ['on', acceptConsent],
-  ['off', () => pressControl('button', 'Decline')],
+  ['off', () => pressButton('Decline')],
 ])('onboarding goes on to the condition with research %s', async (expectedState, decide) => {
   const services = await createTestDiary();
   await renderApp({ services });
   await openModeChoice();
   await pressControl('radio', /^Documentation \+ research/);
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
 
   await decide();
 

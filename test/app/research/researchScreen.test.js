@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { deleteAllData } from '../../../actions/cleanup/deleteAllData';
 import { createBackupBytes, restoreBytes } from '../../support/backups';
+import { pressButton } from '../../support/controls';
 import { createTestDiary } from '../../support/createTestDiary';
 import { renderApp, restartApp, setAppState } from '../../support/renderApp';
 import { createDocumentationDiary, createResearchDiary, storeEntry } from '../../support/research';
 import {
   confirmWithdrawal,
   openResearchScreen,
-  pressControl,
   saveTodayWithPain,
   setConnected,
 } from '../../support/researchScreens';
@@ -56,7 +56,7 @@ test('a failed batch shows its reason, and Retry sends it', async () => {
   await renderResearchScreen(services);
   expect(await screen.findByText(/did not take the data \(HTTP 400\)/)).toBeOnTheScreen();
 
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ test('Send now skips the delay after a failed attempt', async () => {
   services.researchServer.addFaults({ type: 'loseRequest' });
   await renderResearchScreen(services);
 
-  await pressControl('button', 'Send now');
+  await pressButton('Send now');
 
   expect(await screen.findByLabelText('Sent: 1')).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ test('cancelling the withdrawal dialog keeps research mode', async () => {
   const services = await createResearchDiary();
   await renderResearchScreen(services);
 
-  await pressControl('button', 'Withdraw');
+  await pressButton('Withdraw');
   await pressDialogButton('Cancel');
 
   expect(await screen.findByLabelText('Mode: Documentation + research')).toBeOnTheScreen();
@@ -114,7 +114,7 @@ test('a restored diary is paused until Resume uploads is pressed', async () => {
   await renderResearchScreen(services);
   expect(services.researchServer.requests).toEqual([]);
 
-  await pressControl('button', 'Resume uploads');
+  await pressButton('Resume uploads');
 
   expect(await screen.findByLabelText('Sent: 1')).toBeOnTheScreen();
 });
@@ -124,7 +124,7 @@ test('research mode without its ID leads to the consent', async () => {
   services.secureStorage.items.clear();
   await renderResearchScreen(services);
 
-  await pressControl('button', 'Consent again');
+  await pressButton('Consent again');
 
   expect(await screen.findByRole('heading', { name: 'Your consent' })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listSharedRecords } from '../../../actions/research/sharedData';
+import { pressButton, pressControl } from '../../support/controls';
 import { renderApp } from '../../support/renderApp';
 import {
   createLabValue,
@@ -8,12 +9,12 @@ import {
   storeEntry,
   storeFinding,
 } from '../../support/research';
-import { openResearchScreen, pressControl } from '../../support/researchScreens';
+import { openResearchScreen } from '../../support/researchScreens';
 
 async function renderSharedData(services) {
   await renderApp({ services });
   await openResearchScreen();
-  await pressControl('button', 'See what is shared');
+  await pressButton('See what is shared');
 }
 
 test('without records it says what will appear', async () => {
