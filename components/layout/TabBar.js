@@ -58,7 +58,12 @@ export function TabBar({ state, navigation, insets }) {
               color={color}
               size={24}
             />
-            <Text variant="badge" color={color} maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
+            <Text
+              variant="badge"
+              numberOfLines={1}
+              color={color}
+              maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+            >
               {label}
             </Text>
           </Touchable>
@@ -72,8 +77,8 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: {
     flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: '22%',
+    flexShrink: 1,
+    minWidth: '21%',
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
