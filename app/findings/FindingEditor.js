@@ -9,6 +9,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/FieldError';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { TextField } from '../../components/ui/TextField';
 import { MAX_DESCRIPTION_LENGTH } from '../../constants/findingLimits';
 import { useProfile } from '../../context/ProfileContext';
@@ -90,20 +91,22 @@ export function FindingEditor({ data, initialForm, unchangedForm }) {
           />
         )}
         {isEpisode && savedFinding?.type === 'episode' && <EpisodeDoses findingId={form.id} />}
-        <TextField
-          multiline
-          label={t('findings.editor.description')}
-          placeholder={t('findings.editor.descriptionPlaceholder')}
-          value={form.description}
-          maxLength={MAX_DESCRIPTION_LENGTH}
-          onChangeText={(description) => changeForm({ description })}
-        />
         <LabSection
           rows={form.labRows}
           history={data.labHistory}
           errors={errors}
           onChange={(labRows) => changeForm({ labRows })}
           trackLayout={trackLayout}
+        />
+        <SectionTitle>{t('findings.editor.description')}</SectionTitle>
+        <TextField
+          multiline
+          isLabelHidden
+          label={t('findings.editor.description')}
+          placeholder={t('findings.editor.descriptionPlaceholder')}
+          value={form.description}
+          maxLength={MAX_DESCRIPTION_LENGTH}
+          onChangeText={(description) => changeForm({ description })}
         />
         <PhotoSection
           attachments={form.attachments}

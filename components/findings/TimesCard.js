@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
-import { changeDuration, changeEndMode, getFormEnd } from '../../lib/findings/findingForm';
+import {
+  changeDuration,
+  changeEnd,
+  changeEndMode,
+  getFormEnd,
+} from '../../lib/findings/findingForm';
 import { countSecondsBetween } from '../../lib/findings/findingTimes';
 import { formatFindingDuration } from '../../lib/findings/formatFindingDuration';
 import { getCurrentTimestamp, getToday } from '../../lib/timestamps';
@@ -113,7 +118,7 @@ export function TimesCard({ form, errors, onChange, onLayout }) {
           name="end"
           timestamp={form.endAt}
           maximumDate={maximumDate}
-          onChange={(timestamp) => onChange({ endAt: timestamp, openedAt: null })}
+          onChange={(timestamp) => onChange(changeEnd(form, timestamp))}
         />
       )}
       {form.endMode === 'duration' && (

@@ -5,6 +5,7 @@ import { FINDING_TYPES, TITLE_SUGGESTIONS } from '../../constants/findingTypes';
 import { Chip } from '../ui/Chip';
 import { TextField } from '../ui/TextField';
 import { ChipGroup } from './ChipGroup';
+import { SuggestionChips } from './SuggestionChips';
 
 const COUNTER_THRESHOLD_LENGTH = 100;
 
@@ -40,13 +41,7 @@ export function TitleFields({ type, title, error, onChangeType, onChangeTitle })
         }
         error={error}
       />
-      {title === '' && suggestions.length > 0 && (
-        <ChipGroup>
-          {suggestions.map((label) => (
-            <Chip key={label} role="button" label={label} onPress={() => onChangeTitle(label)} />
-          ))}
-        </ChipGroup>
-      )}
+      {title === '' && <SuggestionChips texts={suggestions} onSelect={onChangeTitle} />}
     </>
   );
 }

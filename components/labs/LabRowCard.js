@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { MAX_LAB_NAME_LENGTH, MAX_LAB_UNIT_LENGTH } from '../../constants/findingLimits';
 import { splitComparator, toggleComparator } from '../../lib/labs/parseLabResult';
 import { ChipGroup } from '../findings/ChipGroup';
+import { SuggestionChips } from '../findings/SuggestionChips';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { FieldRow } from '../ui/FieldRow';
@@ -17,7 +18,10 @@ const NUMBER_KEYBOARD_TYPE = Platform.select({
   ios: 'numbers-and-punctuation',
   default: 'numeric',
 });
-const COMPARATORS = { less: '<', greater: '>' };
+const COMPARATORS = [
+  { comparator: '<', code: 'less', icon: 'less-than' },
+  { comparator: '>', code: 'greater', icon: 'greater-than' },
+];
 
 /**
  * The fields of one lab value. onChange receives the name of a LabRow field and its text, and
@@ -54,30 +58,22 @@ export function LabRowCard({ row, number, flag, names, units, getError, onChange
         />
       </View>
       {renderField('name', { maxLength: MAX_LAB_NAME_LENGTH })}
-      {names.length > 0 && (
-        <ChipGroup>
-          {names.map((name) => (
-            <Chip key={name} role="button" label={name} onPress={() => onChange('name', name)} />
-          ))}
-        </ChipGroup>
-      )}
+      <SuggestionChips texts={names} onSelect={(name) => onChange('name', name)} />
       <FieldRow>
         {renderField('result', { keyboardType: NUMBER_KEYBOARD_TYPE })}
         {renderField('unit', { maxLength: MAX_LAB_UNIT_LENGTH, autoCapitalize: 'none' })}
       </FieldRow>
+      <SuggestionChips texts={units} onSelect={(unit) => onChange('unit', unit)} />
       <ChipGroup>
-        {Object.entries(COMPARATORS).map(([code, comparator]) => (
+        {COMPARATORS.map(({ comparator, code, icon }) => (
           <Chip
             key={code}
             role="checkbox"
-            label={comparator}
-            aria-label={t(`labs.comparators.${code}`)}
+            icon={icon}
+            label={t(`labs.comparators.${code}`)}
             isSelected={splitComparator(row.result).comparator === comparator}
             onPress={() => onChange('result', toggleComparator(row.result, comparator))}
           />
-        ))}
-        {units.map((unit) => (
-          <Chip key={unit} role="button" label={unit} onPress={() => onChange('unit', unit)} />
         ))}
       </ChipGroup>
       <FieldRow>

@@ -1,7 +1,7 @@
 import { toLabRow } from '../labs/labRow';
 import { isBlankInput, toFieldInputs } from '../values/fieldInput';
 import { createFinding } from './createFinding';
-import { addSeconds, countSecondsBetween, splitSeconds } from './findingTimes';
+import { addSeconds, countSecondsBetween, splitSeconds, truncateToMinute } from './findingTimes';
 
 /**
  * A finding while it is edited. It is stored as JSON in a draft.
@@ -11,7 +11,7 @@ import { addSeconds, countSecondsBetween, splitSeconds } from './findingTimes';
  * @property {string} title
  * @property {string} description
  * @property {string} startAt
- * @property {string | null} openedAt The default start of a new finding, until the user sets one.
+ * @property {string | null} openedAt When a new finding was opened; null once a time is picked.
  * @property {'unknown' | 'ongoing' | 'duration' | 'time'} endMode
  * @property {string | null} endAt Used in the end mode 'time'.
  * @property {{hours: string, minutes: string, seconds: string}} duration Used in 'duration'.
@@ -69,7 +69,7 @@ export function toFindingForm(finding, modules, formatter) {
 /** Returns the form of a new finding that starts now. An episode is titled episodeName. */
 export function createFindingForm({ id, type, now, episodeName }, formatter) {
   const title = type === 'episode' ? episodeName : '';
-  const finding = createFinding({ id, type, title, startAt: now });
+  const finding = createFinding({ id, type, title, startAt: truncateToMinute(now) });
   return { ...toFindingForm(finding, [], formatter), openedAt: now };
 }
 
@@ -92,6 +92,12 @@ export function changeEndMode(form, endMode, { now, timeZone }) {
   }
   const duration = toDurationInput(countSecondsBetween(form.startAt, endAt ?? form.startAt));
   return { ...form, endMode, endAt, duration };
+}
+
+/** Sets a picked end. An end in the minute of the start never precedes its hidden seconds. */
+export function changeEnd(form, endAt) {
+  const isStartMinute = endAt === truncateToMinute(form.startAt);
+  return { ...form, endAt: isStartMinute ? form.startAt : endAt, openedAt: null };
 }
 
 /** Sets the typed duration. While the start is still the default, the episode has just ended. */

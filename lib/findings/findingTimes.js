@@ -1,10 +1,15 @@
 import { createTimestamp, getDatePart, getTimePart, toTimestamp } from '../timestamps';
 
 const MILLISECONDS_PER_SECOND = 1000;
+const SECONDS_INDEX = 17;
 const OFFSET_INDEX = 19;
 
 function isInTimeZone(timestamp, timeZone) {
   return toTimestamp(Date.parse(timestamp), timeZone) === timestamp;
+}
+
+export function truncateToMinute(timestamp) {
+  return `${timestamp.slice(0, SECONDS_INDEX)}00${timestamp.slice(OFFSET_INDEX)}`;
 }
 
 export function countSecondsBetween(startTimestamp, endTimestamp) {
@@ -35,7 +40,7 @@ export function changeTimestamp(timestamp, changes, timeZone) {
   const startOfMinute = isInTimeZone(timestamp, timeZone)
     ? createTimestamp(date, time, timeZone)
     : `${date}T${time}:00${timestamp.slice(OFFSET_INDEX)}`;
-  const secondCount = isSameTime ? Number(timestamp.slice(17, OFFSET_INDEX)) : 0;
+  const secondCount = isSameTime ? Number(timestamp.slice(SECONDS_INDEX, OFFSET_INDEX)) : 0;
   return addSeconds(startOfMinute, secondCount, timeZone);
 }
 

@@ -1,27 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createFindingsDiary,
-  openNewFinding,
-  pressControl,
-  readFindings,
-  typeText,
-} from '../support/findings';
+import { enterText, pressButton } from '../support/controls';
+import { createFindingsDiary, openNewFinding, readFindings } from '../support/findings';
 
 test('a lab finding with CRP 12 mg/L and 2 photos appears in the list', async () => {
   const services = await createFindingsDiary();
   await openNewFinding(services, 'Lab result');
 
-  await typeText('Title', 'Blood test');
-  await pressControl('button', 'Add a lab value');
-  await typeText('Name', 'CRP');
-  await typeText('Value', '12');
-  await typeText('Unit', 'mg/L');
-  await typeText('Range from', '0');
-  await typeText('Range to', '5');
-  await pressControl('button', 'Take photo');
-  await pressControl('button', 'Choose photos');
-  await pressControl('button', 'Save');
+  await enterText('Title', 'Blood test');
+  await pressButton('Add a lab value');
+  await enterText('Name', 'CRP');
+  await enterText('Value', '12');
+  await enterText('Unit', 'mg/L');
+  await enterText('Range from', '0');
+  await enterText('Range to', '5');
+  await pressButton('Take photo');
+  await pressButton('Choose photos');
+  await pressButton('Save');
 
   const name = 'Blood test, Lab result, 14 Jan, 10:00 · 2 photos, CRP 12 mg/L · Above range';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();

@@ -1,9 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
 import { listFindingsPage, upsertFinding } from '../../db/findings';
 import { createFinding } from '../../lib/findings/createFinding';
+import { pressButton, pressControl } from './controls';
 import { createTestDiary } from './createTestDiary';
-import { flushPromises, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 import { seedOnboarding } from './seedOnboarding';
 
 /** Stores findings, each given by the fields that differ from a visit on 2027-01-12. */
@@ -49,15 +48,6 @@ export function readFindings(services) {
   );
 }
 
-export async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-  await flushPromises();
-}
-
-export async function typeText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
-
 export async function openFindingsTab(services) {
   await renderApp({ services });
   await pressControl('tab', 'Findings');
@@ -66,12 +56,12 @@ export async function openFindingsTab(services) {
 /** Launches the app and opens the editor on a new finding with the type label typeLabel. */
 export async function openNewFinding(services, typeLabel = 'Episode') {
   await openFindingsTab(services);
-  await pressControl('button', 'Add a finding');
+  await pressButton('Add a finding');
   await pressControl('radio', typeLabel);
 }
 
 /** Launches the app and opens the editor on the stored finding whose title is title. */
 export async function openSavedFinding(services, title) {
   await openFindingsTab(services);
-  await pressControl('button', new RegExp(`^${title},`));
+  await pressButton(new RegExp(`^${title},`));
 }

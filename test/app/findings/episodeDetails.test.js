@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
+import { enterText, pressButton, pressControl, setSwitch } from '../../support/controls';
 import {
   createFindingsDiary,
   openNewFinding,
   openSavedFinding,
-  pressControl,
   readFindings,
   seedFindings,
-  typeText,
 } from '../../support/findings';
 import { pickDateTime } from '../../support/systemUi';
 
@@ -24,14 +23,14 @@ test('an episode is recorded afterwards with its duration, severity, count and a
   const { services, moduleId } = await createDiaryWithQuestion();
   await openNewFinding(services);
 
-  await pressControl('button', /^Start time/);
+  await pressButton(/^Start time/);
   await pickDateTime('06:15');
   await pressControl('radio', 'Duration');
-  await typeText('Seconds', '40');
+  await enterText('Seconds', '40');
   await pressControl('radio', 'Severity 7');
-  await pressControl('button', 'One more');
-  await typeText('Pulse', '120');
-  await pressControl('button', 'Save');
+  await pressButton('One more');
+  await enterText('Pulse', '120');
+  await pressButton('Save');
 
   expect(await readFindings(services)).toMatchObject([
     {
@@ -49,8 +48,8 @@ test('an invalid answer blocks saving with its message', async () => {
   const { services } = await createDiaryWithQuestion();
   await openNewFinding(services);
 
-  await typeText('Pulse', '999');
-  await pressControl('button', 'Save');
+  await enterText('Pulse', '999');
+  await pressButton('Save');
 
   expect(screen.getByText('Please enter a value from 30 to 250.')).toBeOnTheScreen();
 });
@@ -64,8 +63,8 @@ test('the answer to an archived question shows and survives a save', async () =>
   await openSavedFinding(services, 'Seizure');
   expect(screen.getByLabelText('Pulse')).toHaveDisplayValue('120');
 
-  await typeText('Description', 'At school');
-  await pressControl('button', 'Save');
+  await enterText('Description', 'At school');
+  await pressButton('Save');
 
   expect(await readFindings(services)).toMatchObject([
     { description: 'At school', values: { [moduleId]: 120 } },
@@ -75,9 +74,22 @@ test('the answer to an archived question shows and survives a save', async () =>
 test('changing the type warns that the answers are not saved', async () => {
   const { services } = await createDiaryWithQuestion();
   await openNewFinding(services);
-  await typeText('Pulse', '120');
+  await enterText('Pulse', '120');
 
   await pressControl('radio', 'Other');
 
   expect(screen.getByText(/only saved with an episode/)).toBeOnTheScreen();
+});
+
+test('a question switched on from the editor appears beside the typed input', async () => {
+  const { services } = await createDiaryWithQuestion();
+  await openNewFinding(services);
+  await enterText('Pulse', '120');
+
+  await pressButton('Edit these questions');
+  await setSwitch(/^Injury/, true);
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Pulse')).toHaveDisplayValue('120');
+  expect(screen.getByText(/^Injury/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFindingsDiary, pressControl, readFindings } from '../../support/findings';
+import { pressButton } from '../../support/controls';
+import { createFindingsDiary, readFindings } from '../../support/findings';
 import { flushPromises, renderApp, restartApp } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
@@ -19,7 +20,7 @@ async function openHome(findings) {
 
 async function startEpisodeOnHome() {
   const services = await openHome();
-  await pressControl('button', 'Start');
+  await pressButton('Start');
   return services;
 }
 
@@ -51,7 +52,7 @@ test('a double tap on Start stores one episode', async () => {
 test('Undo removes the started episode', async () => {
   const services = await startEpisodeOnHome();
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await readFindings(services)).toEqual([]);
 });
@@ -61,7 +62,7 @@ test('a failed start shows a message', async () => {
   const services = await openHome();
   services.databaseFaults.shouldFailWrites = true;
 
-  await pressControl('button', 'Start');
+  await pressButton('Start');
 
   expect(screen.getByText('That could not be saved')).toBeOnTheScreen();
 });
@@ -87,7 +88,7 @@ test('Ended stores the end to the second and offers the details', async () => {
   const services = await startEpisodeOnHome();
   services.clock.setNow('2027-01-14T10:00:40+01:00');
 
-  await pressControl('button', 'Ended');
+  await pressButton('Ended');
 
   expect(await readFindings(services)).toMatchObject([
     { endAt: '2027-01-14T10:00:40+01:00', isOngoing: false },
@@ -97,9 +98,9 @@ test('Ended stores the end to the second and offers the details', async () => {
 
 test('Undo after Ended resumes the episode', async () => {
   const services = await startEpisodeOnHome();
-  await pressControl('button', 'Ended');
+  await pressButton('Ended');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await readFindings(services)).toMatchObject([{ endAt: null, isOngoing: true }]);
 });
@@ -108,9 +109,9 @@ test('Home counts the episodes of today', async () => {
   const services = await openHome();
 
   for (const minuteCount of [1, 90, 1]) {
-    await pressControl('button', 'Start');
+    await pressButton('Start');
     services.clock.advanceMinutes(minuteCount);
-    await pressControl('button', 'Ended');
+    await pressButton('Ended');
   }
 
   expect(screen.getByText('3 today')).toBeOnTheScreen();
@@ -143,7 +144,7 @@ test('Start stays available beside the question about an episode left open for d
 test('"Still going" brings the ongoing card back', async () => {
   await openHome([STALE_EPISODE]);
 
-  await pressControl('button', 'Still going');
+  await pressButton('Still going');
 
   expect(screen.getByText('99:00:00')).toBeOnTheScreen();
 });
@@ -151,7 +152,7 @@ test('"Still going" brings the ongoing card back', async () => {
 test('an episode left open can end at an unknown time', async () => {
   const services = await openHome([STALE_EPISODE]);
 
-  await pressControl('button', 'Over, end not known');
+  await pressButton('Over, end not known');
 
   expect(await readFindings(services)).toMatchObject([{ endAt: null, isOngoing: false }]);
 });
@@ -159,12 +160,21 @@ test('an episode left open can end at an unknown time', async () => {
 test('the end of an episode left open can be entered', async () => {
   const services = await openHome([STALE_EPISODE]);
 
-  await pressControl('button', 'Enter the end');
-  await pressControl('button', /^End date/);
+  await pressButton('Enter the end');
+  await pressButton(/^End date/);
   await pickDateTime('2027-01-11');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await readFindings(services)).toMatchObject([
     { endAt: '2027-01-11T10:00:00+01:00', isOngoing: false },
   ]);
+});
+
+test('"Medicine taken" opens the dose editor and withdraws Undo', async () => {
+  await startEpisodeOnHome();
+
+  await pressButton('Medicine taken');
+
+  expect(screen.getByRole('heading', { name: 'Medicine taken' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

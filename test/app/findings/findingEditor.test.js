@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { enterText, pressButton } from '../../support/controls';
 import {
   createFindingsDiary,
   openNewFinding,
   openSavedFinding,
-  pressControl,
   readFindings,
-  typeText,
 } from '../../support/findings';
 import { flushPromises, restartApp } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
@@ -14,8 +13,8 @@ import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 async function openNewVisit() {
   const services = await createFindingsDiary();
   await openNewFinding(services, 'Doctor visit');
-  await typeText('Title', 'Neurology');
-  await typeText('Description', 'Ask about sleep');
+  await enterText('Title', 'Neurology');
+  await enterText('Description', 'Ask about sleep');
   return services;
 }
 
@@ -25,8 +24,8 @@ test.each([
 ])('%s is refused and the input stays', async (_, title, message) => {
   const services = await openNewVisit();
 
-  await typeText('Title', title);
-  await pressControl('button', 'Save');
+  await enterText('Title', title);
+  await pressButton('Save');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(title, { normalizer: String });
@@ -36,13 +35,13 @@ test.each([
 
 test('an end before the start is refused until it is corrected', async () => {
   await openNewVisit();
-  await pressControl('button', 'Add an end');
-  await pressControl('button', /^End time/);
+  await pressButton('Add an end');
+  await pressButton(/^End time/);
   await pickDateTime('09:00');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   expect(screen.getByText('The end is before the start.')).toBeOnTheScreen();
 
-  await pressControl('button', /^End time/);
+  await pressButton(/^End time/);
   await pickDateTime('11:00');
 
   expect(screen.queryByText('The end is before the start.')).toBeNull();
@@ -51,9 +50,9 @@ test('an end before the start is refused until it is corrected', async () => {
 test('a visit can be saved for a future date', async () => {
   const services = await openNewVisit();
 
-  await pressControl('button', /^Start date/);
+  await pressButton(/^Start date/);
   await pickDateTime('2027-04-02');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await readFindings(services)).toMatchObject([{ startAt: '2027-04-02T10:00:00+02:00' }]);
 });
@@ -74,7 +73,7 @@ test('a failed save shows a message and keeps the input', async () => {
   const services = await openNewVisit();
   services.databaseFaults.shouldFailWrites = true;
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   expect(screen.getByText('That could not be saved')).toBeOnTheScreen();
   await pressDialogButton('OK');
 
@@ -84,7 +83,7 @@ test('a failed save shows a message and keeps the input', async () => {
 test('leaving with changes asks first', async () => {
   await openNewVisit();
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
   await pressDialogButton('Keep editing');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Neurology');
@@ -93,14 +92,14 @@ test('leaving with changes asks first', async () => {
 test('leaving without changes does not ask', async () => {
   await openSavedFinding(await createFindingsDiary({ findings: [{}] }), 'Check-up');
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Findings' })).toBeOnTheScreen();
 });
 
 test('discarded input does not return at the next launch', async () => {
   const services = await openNewVisit();
-  await pressControl('button', 'Back');
+  await pressButton('Back');
   await pressDialogButton('Discard changes');
 
   await restartApp(services);
@@ -111,7 +110,7 @@ test('discarded input does not return at the next launch', async () => {
 test('unsaved changes to a finding return after the process ends', async () => {
   const services = await createFindingsDiary({ findings: [{}] });
   await openSavedFinding(services, 'Check-up');
-  await typeText('Title', 'Neurology');
+  await enterText('Title', 'Neurology');
 
   await restartApp(services);
 
@@ -126,8 +125,8 @@ test('editing the title in another time zone moves neither time', async () => {
   });
   await openSavedFinding(services, 'Seizure');
 
-  await typeText('Title', 'Seizure at the hotel');
-  await pressControl('button', 'Save');
+  await enterText('Title', 'Seizure at the hotel');
+  await pressButton('Save');
 
   expect(await readFindings(services)).toMatchObject([{ title: 'Seizure at the hotel', ...times }]);
 });

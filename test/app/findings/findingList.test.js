@@ -1,12 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { addDays } from '../../../lib/dates';
-import {
-  createFindingsDiary,
-  createLabValue,
-  openFindingsTab,
-  pressControl,
-} from '../../support/findings';
+import { pressButton, pressControl } from '../../support/controls';
+import { createFindingsDiary, createLabValue, openFindingsTab } from '../../support/findings';
 import { flushPromises, renderApp } from '../../support/renderApp';
 
 const FINDINGS = [
@@ -77,7 +73,7 @@ test('a filter without matches offers all findings', async () => {
   await pressControl('radio', 'Lab result');
   expect(screen.getByText('No lab results recorded.')).toBeOnTheScreen();
 
-  await pressControl('button', 'Show all findings');
+  await pressButton('Show all findings');
 
   expect(screen.getByText('Fever')).toBeOnTheScreen();
 });
@@ -86,7 +82,7 @@ test('a new finding takes the type of the selected filter', async () => {
   await openFindingsTab(await createFindingsDiary({ findings: FINDINGS }));
   await pressControl('radio', 'Imaging');
 
-  await pressControl('button', 'Add a finding');
+  await pressButton('Add a finding');
 
   expect(screen.getByRole('button', { name: 'MRI' })).toBeOnTheScreen();
 });
@@ -112,7 +108,15 @@ test('a failed read can be retried', async () => {
   await pressControl('tab', 'Findings');
   services.databaseFaults.shouldFailReads = false;
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(screen.getByText('Fever')).toBeOnTheScreen();
+});
+
+test('the header button opens the search', async () => {
+  await openFindingsTab(await createFindingsDiary({ findings: FINDINGS }));
+
+  await pressButton('Search findings');
+
+  expect(screen.getByRole('heading', { name: /^Search/ })).toBeOnTheScreen();
 });

@@ -1,36 +1,35 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText, pressButton, pressControl } from '../../support/controls';
 import {
   createFindingsDiary,
   createLabValue,
   openNewFinding,
   openSavedFinding,
-  pressControl,
   readFindings,
-  typeText,
 } from '../../support/findings';
 
 async function openNewLabValue(diaryOptions) {
   const services = await createFindingsDiary(diaryOptions);
   await openNewFinding(services, 'Lab result');
-  await pressControl('button', 'Blood test');
-  await pressControl('button', 'Add a lab value');
+  await pressButton('Blood test');
+  await pressButton('Add a lab value');
   return services;
 }
 
 test('"<0,5" keeps its comparator in the list', async () => {
   await openNewLabValue();
 
-  await typeText('Name', 'CRP');
-  await typeText('Value', '<0,5');
-  await pressControl('button', 'Save');
+  await enterText('Name', 'CRP');
+  await enterText('Value', '<0,5');
+  await pressButton('Save');
 
   expect(screen.getByText('CRP <0.5 mg/L')).toBeOnTheScreen();
 });
 
 test('the comparator can be added without the keyboard', async () => {
   await openNewLabValue();
-  await typeText('Value', '0.5');
+  await enterText('Value', '0.5');
 
   await pressControl('checkbox', 'Less than');
 
@@ -40,7 +39,7 @@ test('the comparator can be added without the keyboard', async () => {
 test('a name from the starter set fills in its unit and no range', async () => {
   await openNewLabValue({ conditionCode: 'dravet_syndrome' });
 
-  await pressControl('button', 'Valproate');
+  await pressButton('Valproate');
 
   expect(screen.getByLabelText('Unit')).toHaveDisplayValue('mg/L');
   expect(screen.getByLabelText('Range to')).toHaveDisplayValue('');
@@ -57,7 +56,7 @@ test('a name from the history visibly fills in the range of the newest finding',
     ],
   });
 
-  await pressControl('button', 'CRP');
+  await pressButton('CRP');
 
   expect(screen.getByLabelText('Range to')).toHaveDisplayValue('3');
   expect(screen.getByText(/^Range filled in from last time/)).toBeOnTheScreen();
@@ -66,11 +65,11 @@ test('a name from the history visibly fills in the range of the newest finding',
 test('a lower bound above the upper one is refused and the input stays', async () => {
   const services = await openNewLabValue();
 
-  await typeText('Name', 'CRP');
-  await typeText('Value', '12');
-  await typeText('Range from', '9');
-  await typeText('Range to', '5');
-  await pressControl('button', 'Save');
+  await enterText('Name', 'CRP');
+  await enterText('Value', '12');
+  await enterText('Range from', '9');
+  await enterText('Range to', '5');
+  await pressButton('Save');
 
   expect(screen.getByText('The lower limit is above the upper one.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Range from')).toHaveDisplayValue('9');
@@ -82,10 +81,10 @@ test('the flag of a saved value follows an edit', async () => {
     await createFindingsDiary({ findings: [{ labValues: [createLabValue()] }] }),
     'Check-up',
   );
-  await pressControl('button', /^CRP 12 mg\/L/);
+  await pressButton(/^CRP 12 mg\/L/);
   expect(screen.getByText('Above range')).toBeOnTheScreen();
 
-  await typeText('Value', '5');
+  await enterText('Value', '5');
 
   expect(screen.getByText('Within range')).toBeOnTheScreen();
 });

@@ -1,12 +1,11 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { enterText, pressButton } from '../../support/controls';
 import {
   createFindingsDiary,
   openNewFinding,
   openSavedFinding,
-  pressControl,
   readFindings,
-  typeText,
 } from '../../support/findings';
 import { flushPromises, renderApp, restartApp, setAppState } from '../../support/renderApp';
 import { pressDialogButton } from '../../support/systemUi';
@@ -31,7 +30,7 @@ test('a picker that returns six photos adds five and explains the limit', async 
   services.photoPicker.pickPhotos = () => pickPhotos(6);
   await openNewFinding(services);
 
-  await pressControl('button', 'Choose photos');
+  await pressButton('Choose photos');
 
   expect(await services.files.list('photos')).toHaveLength(5);
   expect(screen.getByText(/^A finding holds up to 5 photos/)).toBeOnTheScreen();
@@ -41,7 +40,7 @@ test('a picker that returns six photos adds five and explains the limit', async 
 test('discarding a new finding removes its photo file', async () => {
   const services = await createFindingsDiary();
   await openNewFinding(services);
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
 
   await confirmButton('Back', 'Discard changes');
 
@@ -52,12 +51,12 @@ test('a photo survives a failed save and is stored by the next one', async () =>
   jest.spyOn(console, 'warn').mockImplementation();
   const services = await createFindingsDiary();
   await openNewFinding(services);
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
   services.databaseFaults.shouldFailWrites = true;
   await confirmButton('Save', 'OK');
   services.databaseFaults.shouldFailWrites = false;
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   const [{ attachments }] = await readFindings(services);
   expect(await services.files.list('photos')).toEqual([attachments[0].fileName]);
@@ -71,10 +70,10 @@ test('a failed import shows a message and leaves no file', async () => {
   // Two temporary files and the first import succeed.
   services.files.failWrites(3);
 
-  await pressControl('button', 'Choose photos');
+  await pressButton('Choose photos');
   expect(screen.getByText('The photo could not be added')).toBeOnTheScreen();
   await pressDialogButton('OK');
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await services.files.list('photos')).toEqual([]);
 });
@@ -84,7 +83,7 @@ test('a removed photo is deleted on Save', async () => {
   await openSavedFinding(services, 'Check-up');
   await confirmButton('Remove photo 1', 'Remove');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await services.files.list('photos')).toEqual(['b.jpg']);
 });
@@ -121,14 +120,14 @@ test('a launch removes only the unreferenced photo files', async () => {
 test('the input and all photos return when the process ends while the camera is open', async () => {
   const services = await createFindingsDiary();
   await openNewFinding(services, 'Lab result');
-  await typeText('Title', 'Blood test');
-  await pressControl('button', 'Choose photos');
+  await enterText('Title', 'Blood test');
+  await pressButton('Choose photos');
   services.photoPicker.takePhoto = () => new Promise(() => {});
   fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
   services.photoPicker.setPendingCount(1);
 
   await restartApp(services);
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   const [{ title, attachments }] = await readFindings(services);
   expect([title, attachments.length]).toEqual(['Blood test', 2]);
@@ -141,8 +140,8 @@ test('a denied camera permission hides only the camera button and links to the s
   services.photoPicker.setPromptAnswer('denied');
   await openNewFinding(services);
 
-  await pressControl('button', 'Take photo');
-  await pressControl('button', 'Open phone settings');
+  await pressButton('Take photo');
+  await pressButton('Open phone settings');
 
   expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Choose photos' })).toBeOnTheScreen();
@@ -170,9 +169,9 @@ test('a photo that fails to load shows a placeholder', async () => {
 
 test('the viewer steps to the last photo', async () => {
   await openSavedFinding(await createDiaryWithPhotos(), 'Check-up');
-  await pressControl('button', 'Photo 1 of 2');
+  await pressButton('Photo 1 of 2');
 
-  await pressControl('button', 'Next photo');
+  await pressButton('Next photo');
 
   expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();

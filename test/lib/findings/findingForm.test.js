@@ -5,6 +5,7 @@ import { createFormatter } from '../../../lib/createFormatter';
 import { createFinding } from '../../../lib/findings/createFinding';
 import {
   changeDuration,
+  changeEnd,
   changeEndMode,
   changeType,
   createFindingForm,
@@ -105,6 +106,18 @@ test('a short episode keeps its 40 seconds when its start is corrected', () => {
   };
 
   expect(parseForm(form).finding.endAt).toBe('2027-01-13T22:00:40+01:00');
+});
+
+test('an end picked in the minute of the start is not before the start', () => {
+  const form = { ...toFindingForm(SHORT_EPISODE, [], formatter), endMode: 'time' };
+
+  expect(parseForm(changeEnd(form, '2027-01-14T06:40:00+01:00')).errors).toEqual({});
+});
+
+test('a new finding starts at the full minute', () => {
+  const fields = { id: 'id', type: 'lab', now: '2027-01-14T10:00:37+01:00' };
+
+  expect(createFindingForm(fields, formatter).startAt).toBe('2027-01-14T10:00:00+01:00');
 });
 
 test('switching through the end modes keeps the end', () => {
