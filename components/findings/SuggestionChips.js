@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../ui/Chip';
 
 /** One scrolling row of texts that fill the field above. It renders nothing without texts. */
-export function SuggestionChips({ texts, onSelect }) {
+export function SuggestionChips({ texts, selectedText, onSelect }) {
   if (texts.length === 0) return null;
   return (
     <ScrollView
@@ -14,7 +14,13 @@ export function SuggestionChips({ texts, onSelect }) {
       contentContainerStyle={styles.chips}
     >
       {texts.map((text) => (
-        <Chip key={text} role="button" label={text} onPress={() => onSelect(text)} />
+        <Chip
+          key={text}
+          role="button"
+          label={text}
+          isSelected={text === selectedText}
+          onPress={() => onSelect(text)}
+        />
       ))}
     </ScrollView>
   );

@@ -63,7 +63,11 @@ export function LabRowCard({ row, number, flag, names, units, getError, onChange
         {renderField('result', { keyboardType: NUMBER_KEYBOARD_TYPE })}
         {renderField('unit', { maxLength: MAX_LAB_UNIT_LENGTH, autoCapitalize: 'none' })}
       </FieldRow>
-      <SuggestionChips texts={units} onSelect={(unit) => onChange('unit', unit)} />
+      <SuggestionChips
+        texts={units}
+        selectedText={row.unit}
+        onSelect={(unit) => onChange('unit', unit)}
+      />
       <ChipGroup>
         {COMPARATORS.map(({ comparator, code, icon }) => (
           <Chip

@@ -62,15 +62,12 @@ export function suggestLabNames(suggestions, row, rows) {
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Lists the other known units of row's analyte, or common units while an unknown one has none. */
+/** Lists the units to choose from for row's analyte, or common units for an unknown one. */
 export function suggestLabUnits(suggestions, row) {
   const nameKey = getLabNameKey(row.name);
-  const matches = suggestions.filter(
-    ({ name, unit }) => unit !== '' && getLabNameKey(name) === nameKey,
-  );
-  if (matches.length === 0 && nameKey !== '' && row.unit === '') {
-    return COMMON_UNITS.map((code) => LAB_UNITS[code][0]);
-  }
-  const seriesKey = getLabSeriesKey(row);
-  return matches.filter((match) => getLabSeriesKey(match) !== seriesKey).map(({ unit }) => unit);
+  const units = suggestions
+    .filter(({ name, unit }) => unit !== '' && getLabNameKey(name) === nameKey)
+    .map(({ unit }) => unit);
+  if (units.length === 0 && nameKey !== '') return COMMON_UNITS.map((code) => LAB_UNITS[code][0]);
+  return units.some((unit) => unit !== row.unit) ? units : [];
 }

@@ -68,8 +68,8 @@ test('typed text is completed from the whole catalog', () => {
   expect(suggestLabNames(SUGGESTIONS, row, [row])).toEqual(['Hämoglobin']);
 });
 
-test('the other units of an analyte are suggested', () => {
-  expect(suggestLabUnits(SUGGESTIONS, createEditedRow(['name', 'CRP']))).toEqual(['mg/L']);
+test('the units of an analyte are suggested, the last used one first', () => {
+  expect(suggestLabUnits(SUGGESTIONS, createEditedRow(['name', 'CRP']))).toEqual(['mg/dL', 'mg/L']);
 });
 
 test.each([
