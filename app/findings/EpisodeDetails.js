@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +7,8 @@ import { EpisodeCountCard } from '../../components/episodes/EpisodeCountCard';
 import { ModuleField } from '../../components/form/ModuleField';
 import { Button } from '../../components/ui/Button';
 import { listDetailModules } from '../../lib/findings/findingForm';
+
+const MemoizedModuleField = memo(ModuleField);
 
 /** The cluster count and the detail questions of an episode. editor is from useFindingEditor. */
 export function EpisodeDetails({ editor, modules, currentModuleIds, trackLayout }) {
@@ -24,7 +27,7 @@ export function EpisodeDetails({ editor, modules, currentModuleIds, trackLayout 
       />
       {listDetailModules(form, modules, currentModuleIds).map((module) => (
         <View key={module.id} onLayout={trackLayout(`inputs.${module.id}`)}>
-          <ModuleField
+          <MemoizedModuleField
             module={module}
             input={form.inputs[module.id]}
             error={editor.getInputError(module.id)}

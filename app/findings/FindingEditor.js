@@ -77,10 +77,7 @@ export function FindingEditor({ data, initialForm, unchangedForm }) {
           onLayout={trackLayout('start', 'end')}
         />
         {(TYPES_WITH_SEVERITY.includes(form.type) || form.severity !== null) && (
-          <SeverityField
-            severity={form.severity}
-            onChange={(severity) => changeForm({ severity })}
-          />
+          <SeverityField severity={form.severity} onChange={changeForm} />
         )}
         {isEpisode && (
           <EpisodeDetails

@@ -70,6 +70,7 @@ export function PhotoViewerScreen({ route }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  photo: { flex: 1 },
+  // The untransformed frame receives the touches, so that gesture coordinates are not scaled.
+  photo: { flex: 1, pointerEvents: 'none' },
   controls: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { attachPhotos, saveFindingDraft } from '../../actions/findings/findingDraft';
@@ -38,6 +38,15 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
       console.warn('saveFindingDraft failed', error),
     );
   }, [services, form, initialForm]);
+
+  // Stable, so that a keystroke does not render the memoized fields again.
+  const changeForm = useCallback(
+    (changes) => setForm((current) => ({ ...current, ...changes })),
+    [],
+  );
+  const changeInput = useCallback((moduleId, input) => {
+    setForm((current) => ({ ...current, inputs: { ...current.inputs, [moduleId]: input } }));
+  }, []);
 
   function parseForm() {
     const now = getCurrentTimestamp(services.clock);
@@ -81,9 +90,8 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
     ),
     // ModuleField translates the InputError itself.
     getInputError: (moduleId) => errors[`inputs.${moduleId}`]?.parameters,
-    changeForm: (changes) => setForm((current) => ({ ...current, ...changes })),
-    changeInput: (moduleId, input) =>
-      setForm((current) => ({ ...current, inputs: { ...current.inputs, [moduleId]: input } })),
+    changeForm,
+    changeInput,
     addPhotos,
     isAddingPhotos,
     saveForm,

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ModuleField } from '../form/ModuleField';
 
-/** A finding's severity, shown as a scale module. onChange receives 0 to 10, or null. */
-export function SeverityField({ severity, onChange }) {
+/** A finding's severity, shown as a scale module. onChange receives {severity}. */
+export const SeverityField = memo(function SeverityField({ severity, onChange }) {
   const { t } = useTranslation();
   const module = {
     id: 'severity',
@@ -15,5 +16,11 @@ export function SeverityField({ severity, onChange }) {
     icon: 'gauge',
     color: 'red',
   };
-  return <ModuleField module={module} input={severity} onChange={(_, input) => onChange(input)} />;
-}
+  return (
+    <ModuleField
+      module={module}
+      input={severity}
+      onChange={(_, input) => onChange({ severity: input })}
+    />
+  );
+});
