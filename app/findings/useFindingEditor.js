@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { attachPhotos, saveFindingDraft } from '../../actions/findings/findingDraft';
@@ -39,6 +39,14 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
     );
   }, [services, form, initialForm]);
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   // Stable, so that a keystroke does not render the memoized fields again.
   const changeForm = useCallback(
     (changes) => setForm((current) => ({ ...current, ...changes })),
@@ -57,7 +65,10 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
   const [addPhotos, isAddingPhotos] = useAction(async (pickUris) => {
     // Android can end the process while the picker is open, and FindingRecovery needs a draft.
     await saveFindingDraft(services, form);
-    const added = await attachPhotos(services, form, await pickUris());
+    const uris = await pickUris();
+    // Encoding takes seconds. If the user left meanwhile, attachPhotos would restore the draft.
+    if (!isMountedRef.current) return;
+    const added = await attachPhotos(services, form, uris);
     setForm((current) => ({ ...current, attachments: [...current.attachments, ...added] }));
   }, 'findings.photos.failed');
 

@@ -37,7 +37,7 @@ export function Photo({ fileName, isThumbnail = false }) {
     <Image
       testID="photo"
       source={{ uri: files.getUri('photos', fileName) }}
-      alt={t('findings.photos.alt')}
+      accessibilityLabel={t('findings.photos.alt')}
       contentFit={isThumbnail ? 'cover' : 'contain'}
       // The viewer needs every pixel to zoom.
       allowDownscaling={isThumbnail}

@@ -47,6 +47,21 @@ test('discarding a new finding removes its photo file', async () => {
   expect(await services.files.list('photos')).toEqual([]);
 });
 
+test('a photo that arrives after the editor was left is not kept', async () => {
+  const services = await createFindingsDiary();
+  const uris = await services.photoPicker.takePhoto();
+  let deliverUris;
+  services.photoPicker.takePhoto = () => new Promise((resolve) => (deliverUris = resolve));
+  await openNewFinding(services);
+  fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
+  await pressButton('Back');
+
+  deliverUris(uris);
+  await flushPromises();
+
+  expect(await services.files.list('photos')).toEqual([]);
+});
+
 test('a photo survives a failed save and is stored by the next one', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const services = await createFindingsDiary();
