@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getProfile } from '../../../db/profile';
+import { enterText, pressButton, pressControl } from '../../support/controls';
 import { createTestDiary } from '../../support/createTestDiary';
 import {
   chooseCondition,
@@ -12,10 +13,6 @@ import {
 import { readActiveKeys } from '../../support/modules';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { pressDialogButton } from '../../support/systemUi';
-
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
-const pressRadio = (name) => fireEventAsync.press(screen.getByRole('radio', { name }));
 
 let services;
 
@@ -64,11 +61,8 @@ test('"Another condition" stores the typed name', async () => {
   await renderApp({ services });
   await openConditionChoice();
 
-  await pressRadio(/Another condition/);
-  await fireEventAsync.changeText(
-    screen.getByLabelText('Name of the condition'),
-    ' Fabry disease ',
-  );
+  await pressControl('radio', /Another condition/);
+  await enterText('Name of the condition', ' Fabry disease ');
   await pressButton('Continue');
 
   expect(await screen.findByRole('button', { name: /Fabry disease/ })).toBeOnTheScreen();
@@ -81,8 +75,8 @@ test('"Another condition" stores the typed name', async () => {
 test('going back with a typed condition name asks first', async () => {
   await renderApp({ services });
   await openConditionChoice();
-  await pressRadio(/Another condition/);
-  await fireEventAsync.changeText(screen.getByLabelText('Name of the condition'), 'Fabry');
+  await pressControl('radio', /Another condition/);
+  await enterText('Name of the condition', 'Fabry');
 
   await pressButton('Back');
   await pressDialogButton('Keep editing');
@@ -142,4 +136,38 @@ test('documentation is the preselected mode', async () => {
   await openModeChoice();
 
   expect(screen.getByRole('radio', { name: /Documentation only/ })).toBeChecked();
+});
+
+test('"Restore a backup" opens the restore screen', async () => {
+  await renderApp({ services });
+
+  await pressButton('Restore a backup');
+
+  expect(screen.getByRole('heading', { name: /Restore/ })).toBeOnTheScreen();
+});
+
+describe('choosing research', () => {
+  beforeEach(async () => {
+    await renderApp({ services });
+    await openModeChoice();
+    await pressControl('radio', /Documentation \+ research/);
+    await pressButton('Continue');
+  });
+
+  test('asks for consent before the mode changes', async () => {
+    expect(screen.getByRole('heading', { name: 'Your consent' })).toBeOnTheScreen();
+    expect((await services.database.read(getProfile)).mode).toBe('documentation');
+  });
+
+  test('is undone by going back after consent and choosing documentation', async () => {
+    await pressControl('checkbox', /I have read this/);
+    await pressButton('Accept');
+    await screen.findByRole('heading', { name: 'Your condition' });
+    await pressButton('Back');
+
+    await pressControl('radio', /Documentation only/);
+    await pressButton('Continue');
+
+    expect((await services.database.read(getProfile)).mode).toBe('documentation');
+  });
 });
