@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { SearchHeader } from '../../components/search/SearchHeader';
+import { SearchMessage } from '../../components/search/SearchMessage';
 import { Chip } from '../../components/ui/Chip';
 import { PAGE_PADDING } from '../../constants/theme';
+import { parseSearchTerms } from '../../lib/search/searchTerms';
 import { SearchResults } from './SearchResults';
 
 const SCOPES = ['all', 'entries', 'findings'];
@@ -14,10 +16,12 @@ export function SearchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedScope, setSelectedScope] = useState(route.params?.scope ?? 'all');
+  const terms = useMemo(() => parseSearchTerms(searchText), [searchText]);
   return (
     <Screen>
       <SearchHeader
         value={searchText}
+        placeholder={t(`search.placeholder.${selectedScope}`)}
         onChange={setSearchText}
         onBack={() => navigation.goBack()}
       />
@@ -31,11 +35,21 @@ export function SearchScreen({ navigation, route }) {
           />
         ))}
       </View>
-      <SearchResults
-        searchText={searchText}
-        scope={selectedScope}
-        onSearchAll={() => setSelectedScope('all')}
-      />
+      {terms.length === 0 ? (
+        <SearchMessage
+          icon="magnify"
+          sideIcons={['test-tube', 'book-open-variant']}
+          title={t('search.prompt.title')}
+          message={t(`search.prompt.message.${selectedScope}`)}
+        />
+      ) : (
+        <SearchResults
+          terms={terms}
+          searchText={searchText}
+          scope={selectedScope}
+          onSearchAll={() => setSelectedScope('all')}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { PAGE_PADDING, RADII } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, PAGE_PADDING, RADII } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { getModuleLabel } from '../../lib/modules/describeModule';
@@ -14,6 +14,9 @@ import { ModuleRow } from './ModuleRow';
 // The pan gesture activates just after the long press, so scrolling and swiping back still work.
 const LONG_PRESS_MILLISECONDS = 200;
 const PAN_DELAY_MILLISECONDS = LONG_PRESS_MILLISECONDS + 20;
+
+// An active pan cancels the press under it, so it covers only the column of the handles.
+const PAN_AREA = { left: 0, width: 2 * PAGE_PADDING + MIN_TOUCH_SIZE };
 
 function DraggableRow({ module, isFirst, isLast, onPressHandle, ...rowProps }) {
   const { t } = useTranslation();
@@ -57,7 +60,7 @@ function DraggableRow({ module, isFirst, isLast, onPressHandle, ...rowProps }) {
 /** The screen's scrolling body: header, the active modules in their order, and footer. */
 export function ActiveModuleList({ modules, header, footer, emptyContent, onMove, ...rowProps }) {
   const panGesture = useMemo(
-    () => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MILLISECONDS),
+    () => Gesture.Pan().hitSlop(PAN_AREA).activateAfterLongPress(PAN_DELAY_MILLISECONDS),
     [],
   );
   return (

@@ -6,7 +6,7 @@ import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 
 /** The header of the search screen, in which the field replaces the title. */
-export function SearchHeader({ value, onChange, onBack }) {
+export function SearchHeader({ value, placeholder, onChange, onBack }) {
   const { t } = useTranslation();
   const label = t('search.label');
   return (
@@ -22,7 +22,7 @@ export function SearchHeader({ value, onChange, onBack }) {
         isLabelHidden
         role="searchbox"
         label={label}
-        placeholder={t('search.placeholder')}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChange}
         autoFocus

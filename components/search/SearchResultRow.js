@@ -23,12 +23,14 @@ export const SearchResultRow = memo(function SearchResultRow({ result, terms, on
       color={color}
       title={
         isEntry ? (
-          t('search.entry')
+          date
         ) : (
           <HighlightedText variant="bodyStrong" segments={highlightTerms(result.title, terms)} />
         )
       }
-      subtitle={isEntry ? date : `${date} · ${t(`findings.types.${result.findingType}`)}`}
+      subtitle={
+        isEntry ? t('search.entry') : `${date} · ${t(`findings.types.${result.findingType}`)}`
+      }
       onPress={() => onPress(result)}
     >
       {result.text !== '' && (
