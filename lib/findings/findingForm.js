@@ -32,7 +32,7 @@ function toDurationInput(secondCount) {
 }
 
 /** Returns the typed duration in seconds, or null if a part is not a whole number. */
-export function parseDurationInput({ hours, minutes, seconds }) {
+function parseDurationInput({ hours, minutes, seconds }) {
   const parts = [hours, minutes, seconds].map((text) => text.trim());
   if (!parts.every((text) => DURATION_PART_PATTERN.test(text))) return null;
   return parts.reduce((total, text) => total * 60 + Number(text), 0);

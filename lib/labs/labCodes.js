@@ -17,7 +17,7 @@ const UNIT_CODES_BY_SPELLING = new Map(
   ),
 );
 
-export function findAnalyteCode(name) {
+function findAnalyteCode(name) {
   return ANALYTE_CODES_BY_NAME.get(foldText(name)) ?? null;
 }
 
