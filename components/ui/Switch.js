@@ -14,6 +14,7 @@ export function Switch({ label, value, onValueChange, disabled }) {
 
   return (
     <NativeSwitch
+      accessible
       aria-label={label}
       value={value}
       onValueChange={changeValue}
