@@ -23,7 +23,7 @@
         display: flex;
         height: 100%;
       }
-      body :is([dir], input, textarea, select) {
+      body :is([dir], input, textarea, select, text) {
         font-family: Inter, system-ui, sans-serif;
       }
       /* A phone draws no scrollbar track, and does not scale icon glyphs with the text size. */

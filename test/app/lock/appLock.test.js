@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { updateSettings } from '../../../db/settings';
 import { createTestDiary } from '../../support/createTestDiary';
@@ -29,7 +29,7 @@ async function leaveApp(services, minuteCount) {
 
 async function setLockSwitch(value) {
   await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-  await fireEventAsync(getLockSwitch(), 'valueChange', value);
+  fireEvent(getLockSwitch(), 'valueChange', value);
   await flushPromises();
 }
 

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { listReminders } from '../../../db/reminders';
 import { createReminderDiary, storePainEntry } from '../../support/reminders';
@@ -6,12 +6,12 @@ import { flushPromises, renderApp, setAppState } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
 async function press(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name }));
   await flushPromises();
 }
 
 async function setSwitch(name, value) {
-  await fireEventAsync(screen.getByRole('switch', { name }), 'valueChange', value);
+  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
   await flushPromises();
 }
 
