@@ -1,7 +1,6 @@
-import { Dimensions } from 'react-native';
-
 import { openDiary } from '../actions/openDiary';
 import { getSettings } from '../db/settings';
+import { scaleText } from './browser/scaleText';
 import { loadScenario } from './scenarios/loadScenario';
 
 const STORAGE_FAULTS = {
@@ -9,14 +8,6 @@ const STORAGE_FAULTS = {
   unreadable: { shouldFailReads: true },
   slow: { readDelayMilliseconds: 2000 },
 };
-
-/** Chromium honors text-size-adjust only in mobile emulation. */
-function scaleText(fontScale) {
-  document.documentElement.style.textSizeAdjust = `${fontScale * 100}%`;
-  // react-native-web always reports a fontScale of 1, and has no setter.
-  const getDimensions = Dimensions.get;
-  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
-}
 
 /** Starts the fault once the app has launched, so that it reaches the screens. */
 function injectStorageFault({ databaseFaults, files, splashScreen }, faultName) {

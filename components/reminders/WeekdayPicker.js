@@ -9,8 +9,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const SELECTED_COLORS = { fill: 'primary', border: 'primary', text: 'onPrimary' };
-const MUTED_COLORS = { fill: 'secondaryText', border: 'secondaryText', text: 'background' };
-const UNSELECTED_COLORS = { fill: 'input', border: 'border', text: 'text' };
+const MUTED_COLORS = { fill: 'border', border: 'inputBorder', text: 'text' };
+const UNSELECTED_COLORS = { fill: 'input', border: 'border', text: 'secondaryText' };
 
 /** Seven checkboxes that share the width, or wrap when the text is large. */
 export function WeekdayPicker({ label, weekdays, isMuted, onToggle }) {

@@ -8,6 +8,7 @@
     <style>
       html {
         height: 100%;
+        overflow: hidden;
         color-scheme: light dark;
         background: light-dark(#e9e5e2, #000);
       }
@@ -26,12 +27,9 @@
       body :is([dir], input, textarea, select, text) {
         font-family: Inter, system-ui, sans-serif;
       }
-      /* A phone draws no scrollbar track, and does not scale icon glyphs with the text size. */
+      /* A phone draws no scrollbar track. */
       * {
         scrollbar-width: none;
-      }
-      [style*='font-family'] {
-        text-size-adjust: 100%;
       }
       /* react-native-web ignores thumbColor while a switch is on, and outlines focused inputs. */
       div:has(+ input[role='switch']) {

@@ -15,6 +15,13 @@ function findChromium() {
   return executablePath;
 }
 
+/** Returns E2E_DATABASE_URL, or the database okapi_e2e on the server of DATABASE_URL. */
+function getDatabaseUrl({ E2E_DATABASE_URL, DATABASE_URL }) {
+  const url = new URL(DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432');
+  url.pathname = '/okapi_e2e';
+  return E2E_DATABASE_URL ?? url.href;
+}
+
 const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8091);
 const API_PORT = Number(process.env.E2E_API_PORT ?? 3091);
 
@@ -23,6 +30,5 @@ module.exports = {
   PREVIEW_PORT,
   API_PORT,
   API_URL: `http://localhost:${API_PORT}`,
-  DATABASE_URL:
-    process.env.E2E_DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/okapi_e2e',
+  DATABASE_URL: getDatabaseUrl(process.env),
 };

@@ -9,6 +9,7 @@ import { deleteDatabase } from '../../device/sqlite';
 
 // jest-expo supplies expo-file-system with an in-memory file system.
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-image', () => ({ Image: { clearMemoryCache() {}, clearDiskCache() {} } }));
 jest.mock('expo-sqlite', () => ({
   defaultDatabaseDirectory: '/mock/document/SQLite',
