@@ -1,15 +1,18 @@
 import { NativeModules } from 'react-native';
 
-import { createConnectivity } from '../../device/connectivity';
-
-// The real NetInfo library runs here. Like iOS, its native module reports no reachability.
-test('reading and observing the connection sends no reachability request', async () => {
+/** Runs the real NetInfo library, which reads its native module's methods when it loads. */
+function createConnectivityOnWifi() {
   Object.assign(NativeModules.RNCNetInfo, {
     configure() {},
+    // iOS reports no isInternetReachable, which is what makes NetInfo send its own request.
     getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
   });
+  return jest.requireActual('../../device/connectivity').createConnectivity();
+}
+
+test('reading and observing the connection sends no reachability request', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
-  const connectivity = createConnectivity();
+  const connectivity = createConnectivityOnWifi();
 
   const unsubscribe = connectivity.subscribe(() => {});
   const isConnected = await connectivity.isConnected();
