@@ -14,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 /** The header pill that shows the editor's date and picks another one, up to today. */
 export function EntryDateButton({ date, today, onChange }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const formatter = useFormatter();
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
@@ -38,7 +38,7 @@ export function EntryDateButton({ date, today, onChange }) {
         style={styles.target}
       >
         <View style={[styles.pill, { borderColor: colors.border }]}>
-          <Icon name="calendar-outline" size={17} />
+          {!isLargeText && <Icon name="calendar-outline" size={17} />}
           <Text variant="label" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.text}>
             {text}
           </Text>
@@ -60,7 +60,7 @@ export function EntryDateButton({ date, today, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '62%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingRight: 8 },
+  target: { maxWidth: '60%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingRight: 8 },
   pill: {
     minHeight: 38,
     flexDirection: 'row',

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../context/FormatterContext';
-import { formatDayName } from '../../lib/diary/dayLabels';
+import { useTheme } from '../../context/ThemeContext';
+import { formatDayName, formatShortDay } from '../../lib/diary/dayLabels';
 import { getDayValues } from '../../lib/diary/diaryDays';
 import { summarizeValues } from '../../lib/diary/summarizeValues';
 import { Badge } from '../ui/Badge';
@@ -12,16 +13,15 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { DateCircle } from './DateCircle';
 
-const MAX_SUMMARY_COUNT = 3;
-
 /** One day that has an entry or a draft. modules are described and in display order. */
 export const HistoryRow = memo(function HistoryRow({ day, modules, today, onOpenDate }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isLargeText } = useTheme();
   const isDraft = day.status === 'draft';
   const { note } = day.entry ?? day.draft;
   const values = getDayValues(day, modules, formatter);
-  const summaries = summarizeValues(modules, values, formatter, t).slice(0, MAX_SUMMARY_COUNT);
+  const summaries = summarizeValues(modules, values, formatter, t);
   const dayName = formatDayName(day.date, today, formatter, t);
   const spokenParts = [
     `${dayName}, ${formatter.formatDate(day.date, 'medium')}`,
@@ -37,10 +37,12 @@ export const HistoryRow = memo(function HistoryRow({ day, modules, today, onOpen
       onPress={() => onOpenDate(day.date)}
       style={styles.row}
     >
-      <DateCircle date={day.date} color={isDraft ? 'amber' : 'green'} />
+      {!isLargeText && <DateCircle date={day.date} color={isDraft ? 'amber' : 'green'} />}
       <View style={styles.texts}>
         <View style={styles.line}>
-          <Text variant="bodyStrong">{dayName}</Text>
+          <Text variant="bodyStrong">
+            {isLargeText ? formatShortDay(day.date, today, formatter, t) : dayName}
+          </Text>
           <View style={styles.line}>
             {isDraft && <Badge icon="pencil" color="amber" label={t('diary.status.draft')} />}
             {day.isEpisodeDay && <Badge icon="flash" color="red" label={t('diary.episode')} />}
@@ -50,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow({ day, modules, today, onOpen
           {summaries.map(({ module, text }) => (
             <View key={module.id} style={styles.summary}>
               <Icon name={module.icon} color={module.color} size={15} />
-              <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.value}>
+              <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.value}>
                 {text}
               </Text>
             </View>

@@ -11,7 +11,7 @@ const MIN_TITLE_WIDTH = 150;
 
 /** The frame of every field type. trailing sits beside the label, or under it if space is short. */
 export function FieldCard({ module, hint, errorMessage, trailing, children }) {
-  const { fontScale } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   return (
     <Card
       role="group"
@@ -21,7 +21,7 @@ export function FieldCard({ module, hint, errorMessage, trailing, children }) {
     >
       <View style={styles.header}>
         <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <IconCircle icon={module.icon} color={module.color} size={36} />
+          {!isLargeText && <IconCircle icon={module.icon} color={module.color} size={36} />}
           <View style={styles.texts}>
             <Text variant="bodyStrong">{module.label}</Text>
             {hint ? (

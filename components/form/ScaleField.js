@@ -15,6 +15,7 @@ export function ScaleField({ module, input, hint, errorMessage, onChange }) {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const isAnswered = input !== null;
+  const fillColor = isAnswered ? colors.red : 'transparent';
 
   function selectValue(value) {
     if (value === input) return;
@@ -39,7 +40,9 @@ export function ScaleField({ module, input, hint, errorMessage, onChange }) {
     <FieldCard module={module} hint={hint} errorMessage={errorMessage} trailing={answer}>
       <View>
         {/* The native slider speaks "unanswered" as 0, so screen readers get only the numbers. */}
-        <View aria-hidden>
+        <View aria-hidden style={styles.sliderFrame}>
+          {/* The slider's own track has a gap under the hidden thumb of an unanswered scale. */}
+          <View style={[styles.track, { backgroundColor: colors.border }]} />
           <Slider
             testID={`slider-${module.key}`}
             minimumValue={SCALE_RANGE.min}
@@ -47,9 +50,9 @@ export function ScaleField({ module, input, hint, errorMessage, onChange }) {
             step={1}
             value={input ?? SCALE_RANGE.min}
             tapToSeek
-            minimumTrackTintColor={isAnswered ? colors.red : colors.border}
-            maximumTrackTintColor={colors.border}
-            thumbTintColor={isAnswered ? colors.red : 'transparent'}
+            minimumTrackTintColor={fillColor}
+            maximumTrackTintColor="transparent"
+            thumbTintColor={fillColor}
             onValueChange={selectValue}
             // A touch at 0 on an unanswered slider changes no value and only completes.
             onSlidingComplete={selectValue}
@@ -64,5 +67,7 @@ export function ScaleField({ module, input, hint, errorMessage, onChange }) {
 
 const styles = StyleSheet.create({
   answer: { flexDirection: 'row', alignItems: 'center' },
+  sliderFrame: { justifyContent: 'center' },
+  track: { position: 'absolute', left: 0, right: 0, height: 4, borderRadius: 2 },
   slider: { height: 32, marginHorizontal: -4 },
 });

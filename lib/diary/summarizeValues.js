@@ -1,24 +1,33 @@
+import { sort } from 'd3-array';
+
 import { formatValue } from '../values/formatValue';
 
-function formatSummary(module, value, formatter, t) {
-  const valueText = formatValue(module, value, formatter, t);
-  if (module.fieldType === 'text') return valueText;
-  if (module.key === 'sleep') return valueText;
-  const isNumeric = ['scale', 'number', 'duration', 'time'].includes(module.fieldType);
-  return `${module.label}${isNumeric ? '' : ':'} ${valueText}`;
+const MAX_SUMMARY_COUNT = 3;
+const FIGURE_FIELD_TYPES = ['scale', 'number', 'duration', 'time'];
+
+const isFigure = (module) => FIGURE_FIELD_TYPES.includes(module.fieldType);
+
+function formatShortText(module, valueText) {
+  // The icon identifies these modules, and their values need the width.
+  if (module.key === 'sleep' || module.fieldType === 'text') return valueText;
+  return `${module.label}${isFigure(module) ? '' : ':'} ${valueText}`;
 }
 
 /**
- * Describes the answered modules for a list row. text is short, and omits the label where the icon
- * or the value says enough; spokenText always has it.
- * @returns {{module: object, text: string, spokenText: string}[]} In the order of modules.
+ * Describes the first answers of a day for a list row. Figures come first, as they are short and
+ * vary most; within each group the order of modules holds. spokenText always has the label.
+ * @returns {{module: object, text: string, spokenText: string}[]}
  */
 export function summarizeValues(modules, values, formatter, t) {
-  return modules
-    .filter((module) => module.id in values)
-    .map((module) => ({
-      module,
-      text: formatSummary(module, values[module.id], formatter, t),
-      spokenText: `${module.label} ${formatValue(module, values[module.id], formatter, t)}`,
-    }));
+  const answeredModules = modules.filter((module) => module.id in values);
+  return sort(answeredModules, (module) => (isFigure(module) ? 0 : 1))
+    .slice(0, MAX_SUMMARY_COUNT)
+    .map((module) => {
+      const valueText = formatValue(module, values[module.id], formatter, t);
+      return {
+        module,
+        text: formatShortText(module, valueText),
+        spokenText: `${module.label} ${valueText}`,
+      };
+    });
 }

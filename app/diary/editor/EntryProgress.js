@@ -6,6 +6,7 @@ import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useServices } from '../../../context/ServicesContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { getRepeatedInputs, omitBlankInputs } from '../../../lib/diary/entryForm';
 
 const countKeys = (object) => Object.keys(object).length;
@@ -13,6 +14,7 @@ const countKeys = (object) => Object.keys(object).length;
 /** The count of answers, the storage state, and "Same as yesterday". */
 export function EntryProgress({ store, record, isToday, hasDraftFailure }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { haptics } = useServices();
   const { entry, previousValues } = record;
   const modules = useStore(store, (state) => state.modules);
@@ -36,8 +38,8 @@ export function EntryProgress({ store, record, isToday, hasDraftFailure }) {
   }
 
   return (
-    <View style={styles.row}>
-      <Text variant="caption" color="secondaryText" style={styles.progress}>
+    <View style={isLargeText ? styles.column : styles.row}>
+      <Text variant="caption" color="secondaryText" style={!isLargeText && styles.progress}>
         {t(`diary.editor.progress.${getProgressKey()}`, {
           answerCount,
           moduleCount: modules.length,
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     gap: 4,
     marginBottom: -10,
   },
+  column: { alignItems: 'flex-start' },
   progress: { flex: 1 },
-  button: { maxWidth: '60%', paddingHorizontal: 0 },
+  button: { maxWidth: '100%', paddingHorizontal: 0 },
 });

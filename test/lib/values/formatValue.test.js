@@ -1,0 +1,23 @@
+import { createTranslator } from '../../../i18n';
+import { createFormatter } from '../../../lib/createFormatter';
+import { formatValue } from '../../../lib/values/formatValue';
+
+const t = createTranslator('de');
+const formatter = createFormatter({ language: 'de' }, t);
+const options = [
+  { code: 'head', label: 'Kopf' },
+  { code: 'belly', label: 'Bauch', isArchived: true },
+];
+
+test.each([
+  [{ fieldType: 'scale' }, 0, '0'],
+  [{ fieldType: 'number', unit: '°C' }, 38.9, '38,9 °C'],
+  [{ fieldType: 'boolean' }, false, 'Nein'],
+  [{ fieldType: 'choice', options }, 'belly', 'Bauch'],
+  [{ fieldType: 'multichoice', options }, ['belly', 'head'], 'Kopf, Bauch'],
+  [{ fieldType: 'duration' }, 450, '7 Std. 30 Min.'],
+  [{ fieldType: 'time' }, '22:30', '22:30'],
+  [{ fieldType: 'text' }, 'Übel', 'Übel'],
+])('formatValue shows %j with %j as "%s"', (module, value, expectedText) => {
+  expect(formatValue(module, value, formatter, t)).toBe(expectedText);
+});
