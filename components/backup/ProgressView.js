@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../context/ThemeContext';
 import { Footer } from '../layout/Footer';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Button } from '../ui/Button';
@@ -12,13 +13,14 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 /** @param {{title: string, progress: {step: string, fraction: number}}} props */
 export function ProgressView({ icon, title, progress, onCancel }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const stepLabel = t(`backup.progress.steps.${progress.step}`);
   useAnnouncement(stepLabel);
   return (
     <>
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          <IconCircle icon={icon} size={96} />
+          {!isLargeText && <IconCircle icon={icon} size={96} />}
           <Text role="heading" aria-level={2} variant="heading" style={styles.text}>
             {title}
           </Text>

@@ -1,9 +1,9 @@
 import { Buffer } from 'node:buffer';
 
 import { deleteAllData } from '../../../actions/cleanup/deleteAllData';
+import { sweepPhotos } from '../../../actions/findings/sweepPhotos';
 import { getParticipantId } from '../../../actions/research/backupIdentity';
 import { loadParticipation } from '../../../actions/research/credentials';
-import { joinResearch } from '../../../actions/research/joinResearch';
 import { getEntry } from '../../../db/entries';
 import { getFindingDraft, upsertFindingDraft } from '../../../db/findingDrafts';
 import { MIGRATIONS } from '../../../db/migrations';
@@ -22,8 +22,7 @@ import {
   restoreBytes,
 } from '../../support/backups';
 import { createTestDiary } from '../../support/createTestDiary';
-
-const CONSENT = { birthYearRange: null, sharesCondition: false, includesHistory: true };
+import { giveConsent } from '../../support/research';
 
 const readParticipantId = (services) =>
   services.database.read((connection) => getParticipantId(services, connection));
@@ -36,7 +35,7 @@ const readPendingWithdrawals = (services) =>
 
 async function createParticipantDiary() {
   const services = await createFilledDiary();
-  await joinResearch(services, CONSENT);
+  await giveConsent(services);
   return services;
 }
 
@@ -152,4 +151,18 @@ test('an identity that was withdrawn after the backup is not active again', asyn
 
   expect(await readParticipantId(services)).toBeNull();
   expect(await readPendingWithdrawals(services)).toEqual([withdrawnId]);
+});
+
+test('a photo sweep during the restore fails it instead of losing photos', async () => {
+  const bytes = await createBackupBytes(await createFilledDiary({ photos: [[7], [8]] }));
+  const services = await createFilledDiary({ photos: [[1]] });
+  const createFile = async (directory, name) => {
+    await sweepPhotos(services);
+    return services.files.createFile(directory, name);
+  };
+
+  const restore = restoreBytes({ ...services, files: { ...services.files, createFile } }, bytes);
+
+  await expect(restore).rejects.toThrow('was removed before the commit');
+  expect(await readPhotos(services)).toEqual([[1]]);
 });

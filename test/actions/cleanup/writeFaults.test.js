@@ -6,7 +6,6 @@ import { deleteAllData } from '../../../actions/cleanup/deleteAllData';
 import { finishCleanup } from '../../../actions/cleanup/finishCleanup';
 import { sweepPhotos } from '../../../actions/findings/sweepPhotos';
 import { loadParticipation } from '../../../actions/research/credentials';
-import { joinResearch } from '../../../actions/research/joinResearch';
 import { getSettings } from '../../../db/settings';
 import {
   countUnreferencedPhotos,
@@ -15,6 +14,7 @@ import {
   readPhotos,
   restoreBytes,
 } from '../../support/backups';
+import { giveConsent } from '../../support/research';
 import { closeAllDatabases } from '../../support/sqlite';
 import { runWithEachWriteFailing } from '../../support/writeFaults';
 
@@ -54,10 +54,7 @@ afterEach(() => {
 async function createParticipantDiary(note, photos) {
   const databaseDirectory = fs.mkdtempSync(path.join(rootDirectory, 'diary-'));
   const services = await createFilledDiary({ note, photos, databaseDirectory });
-  await joinResearch(
-    { ...services, createId: () => `${note}-participant` },
-    { birthYearRange: null, sharesCondition: false, includesHistory: true },
-  );
+  await giveConsent({ ...services, createId: () => `${note}-participant` });
   return { ...services, databaseDirectory };
 }
 
