@@ -37,20 +37,24 @@ async function loadReportInput({ database, clock, locale }, range, t) {
 /**
  * Builds the PDF report of range with the stored options, and opens the share sheet.
  * @param {import('../../lib/evaluation/formatFigures').Localization} localization
- * @param {(step: ReportStep | null) => void | Promise<void>} onStep Awaited before each step, and
- *   called with null once the file exists.
+ * @param {(step: ReportStep | null) => void | Promise<void>} onStep Awaited before each piece of
+ *   work, and called with null once the file exists.
  */
 export async function exportReport(services, range, localization, onStep) {
   const { t } = localization;
   await onStep('reading');
   const input = await loadReportInput(services, range, t);
 
-  await onStep('drawing');
-  const html = buildReportHtml(input, localization);
+  const builder = buildReportHtml(input, localization);
+  let result;
+  do {
+    await onStep('drawing');
+    result = builder.next();
+  } while (!result.done);
 
   await onStep('printing');
   const temporaryUri = await services.printer.printToFile({
-    html,
+    html: result.value,
     paperSize: input.paperSize,
     marginPoints: REPORT_MARGIN_POINTS,
   });

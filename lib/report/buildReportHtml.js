@@ -24,24 +24,23 @@ import { STYLE_SHEET } from './styleSheet';
 /** @typedef {ReportInput & {hasSection: (sectionId: string) => boolean}} Report */
 
 /**
+ * A report of years takes seconds on a phone, so this yields wherever its caller may pause.
  * @param {ReportInput} input
  * @param {import('../evaluation/formatFigures').Localization} localization
- * @returns {string} A complete HTML document without scripts or external resources.
+ * @returns {Generator<void, string>} Returns a complete HTML document without scripts or external resources.
  */
-export function buildReportHtml(input, localization) {
+export function* buildReportHtml(input, localization) {
   const { t, formatter } = localization;
   const evaluation = applyExclusions(input.evaluation, input.exclusions);
   const hasSection = (sectionId) => !input.exclusions.sectionIds.includes(sectionId);
   const { page, overflow } = renderSummaryPage({ ...input, evaluation, hasSection }, localization);
-  const details = [
-    overflow,
-    hasSection('statistics') && renderStatistics(evaluation, localization),
-    hasSection('charts') && renderCharts(evaluation, localization),
-    renderFindings(evaluation, localization),
-    renderNotes(evaluation, localization),
-  ]
-    .flat()
-    .filter(Boolean);
+  const statistics = hasSection('statistics') && renderStatistics(evaluation, localization);
+  yield;
+  const charts = hasSection('charts') && renderCharts(evaluation, localization);
+  yield;
+  const findings = yield* renderFindings(evaluation, localization);
+  const notes = renderNotes(evaluation, localization);
+  const details = [overflow, statistics, charts, findings, notes].flat().filter(Boolean);
 
   return String(
     html`<!doctype html>

@@ -11,6 +11,7 @@ import { html } from './html';
 import { renderTable } from './table';
 
 const MAX_FINDINGS_IN_FULL = 60;
+const ROWS_PER_BATCH = 200;
 
 function joinMarkup(parts, separator) {
   return parts.map((part, index) => (index === 0 ? part : [separator, part]));
@@ -80,7 +81,8 @@ function createCompactRow([date, findings], localization) {
   ];
 }
 
-export function renderFindings({ findings, detailSummaries }, localization) {
+/** Yields between batches of rows, and returns the markup. */
+export function* renderFindings({ findings, detailSummaries }, localization) {
   const { t } = localization;
   const title = t('report.findings', { findingCount: findings.length });
   if (findings.length <= MAX_FINDINGS_IN_FULL) {
@@ -88,11 +90,10 @@ export function renderFindings({ findings, detailSummaries }, localization) {
     const rows = findings.map((finding) => createFullRow(finding, detailModules, localization));
     return renderTable({ title, columnWidths: [145, 505], rows });
   }
-  const findingsByDate = groups(findings, (finding) => getDatePart(finding.startAt));
-  return renderTable({
-    title,
-    caption: t('report.compactCaption'),
-    columnWidths: [80, 570],
-    rows: findingsByDate.map((group) => createCompactRow(group, localization)),
-  });
+  const rows = [];
+  for (const group of groups(findings, (finding) => getDatePart(finding.startAt))) {
+    rows.push(createCompactRow(group, localization));
+    if (rows.length % ROWS_PER_BATCH === 0) yield;
+  }
+  return renderTable({ title, caption: t('report.compactCaption'), columnWidths: [80, 570], rows });
 }

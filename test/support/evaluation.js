@@ -102,7 +102,10 @@ export function createReportHtml(
     today: '2027-01-14',
     ...options,
   };
-  return buildReportHtml(input, localization);
+  const builder = buildReportHtml(input, localization);
+  let result = builder.next();
+  while (!result.done) result = builder.next();
+  return result.value;
 }
 
 /** Returns the visible text of a report's HTML with single spaces. Entities stay encoded. */
