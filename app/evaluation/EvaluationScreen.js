@@ -5,11 +5,11 @@ import { CustomRangeFields } from '../../components/evaluation/CustomRangeFields
 import { EvaluationList } from '../../components/evaluation/EvaluationList';
 import { EvaluationPlaceholder } from '../../components/evaluation/EvaluationPlaceholder';
 import { RangeSelector } from '../../components/evaluation/RangeSelector';
+import { HeaderButton } from '../../components/layout/HeaderButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { ExclusionNotice } from '../../components/report/ExclusionNotice';
 import { ExportButton } from '../../components/report/ExportButton';
-import { OptionsButton } from '../../components/report/OptionsButton';
 import { useFormatter } from '../../context/FormatterContext';
 import { getLastVisitDate } from '../../db/evaluation';
 import { useQuery } from '../../hooks/useQuery';
@@ -44,7 +44,13 @@ export function EvaluationScreen({ navigation }) {
         title={t('common.tabs.Evaluation')}
         subtitle={rangeError ? t('evaluation.range.choose') : formatRange(range, formatter, today)}
       >
-        {!rangeError && <OptionsButton onPress={() => navigation.navigate('Report', { range })} />}
+        {!rangeError && (
+          <HeaderButton
+            icon="tune-variant"
+            label={t('report.options.title')}
+            onPress={() => navigation.navigate('Report', { range })}
+          />
+        )}
       </TabHeader>
       <EvaluationList
         evaluation={evaluation}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listOrderedModules } from '../../actions/evaluation/loadRecords';
 import { Footer } from '../../components/layout/Footer';
+import { HeaderButton } from '../../components/layout/HeaderButton';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -45,7 +46,11 @@ export function ReportScreen({ route }) {
   return (
     <Screen>
       <StackHeader title={t('report.options.title')}>
-        <Button variant="text" label={t('common.save')} onPress={() => saveOptions(leaveScreen)} />
+        <HeaderButton
+          icon="check"
+          label={t('common.save')}
+          onPress={() => saveOptions(leaveScreen)}
+        />
       </StackHeader>
       <QueryContent query={modulesQuery}>
         {(modules) => (

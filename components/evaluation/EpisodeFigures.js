@@ -10,22 +10,34 @@ import { Text } from '../ui/Text';
 export function EpisodeFigures({ evaluation }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { colors, fontScale } = useTheme();
+  const { colors, isLargeText } = useTheme();
 
   return (
     <>
-      <View style={[styles.grid, { borderColor: colors.border }]}>
-        {listEpisodeFigures(evaluation, { t, formatter }).map((figure) => (
-          <View key={figure.id} accessible style={[styles.figure, { minWidth: 96 * fontScale }]}>
-            <Text variant="subheading">{figure.value}</Text>
-            <Text variant="caption">{figure.label}</Text>
-            {figure.precedingValue !== null && (
-              <Text variant="caption" color="secondaryText">
-                {t('evaluation.before', { value: figure.precedingValue })}
+      <View>
+        {listEpisodeFigures(evaluation, { t, formatter }).map(
+          ({ id, label, value, precedingValue }) => (
+            <View
+              key={id}
+              accessible
+              style={[styles.figure, !isLargeText && styles.row, { borderColor: colors.border }]}
+            >
+              <Text variant="caption" style={!isLargeText && styles.label}>
+                {label}
               </Text>
-            )}
-          </View>
-        ))}
+              <Text variant="label">{value}</Text>
+              {precedingValue !== null && (
+                <Text
+                  variant="caption"
+                  color="secondaryText"
+                  style={!isLargeText && styles.preceding}
+                >
+                  {t('evaluation.before', { value: precedingValue })}
+                </Text>
+              )}
+            </View>
+          ),
+        )}
       </View>
       {evaluation.preceding && (
         <Text variant="caption" color="secondaryText">
@@ -37,6 +49,8 @@ export function EpisodeFigures({ evaluation }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, paddingTop: 10, borderTopWidth: 1 },
-  figure: { flexBasis: '33%', flexGrow: 1, paddingRight: 10 },
+  figure: { paddingVertical: 5, borderTopWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
+  label: { flex: 1 },
+  preceding: { width: '32%' },
 });

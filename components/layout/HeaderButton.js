@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
-/** Opens the report's options. Large text leaves the header room for the icon only. */
-export function OptionsButton({ onPress }) {
-  const { t } = useTranslation();
+/** A labeled button in a header. Large text leaves room for the icon only. */
+export function HeaderButton({ icon, label, onPress }) {
   const { isLargeText } = useTheme();
-  const buttonProps = { icon: 'tune-variant', label: t('report.options.title'), onPress };
+  const buttonProps = { icon, label, onPress };
   return isLargeText ? (
     <IconButton color="red" {...buttonProps} />
   ) : (
