@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/ui/Banner';
@@ -19,9 +19,10 @@ export function NextReminder({ reminderState }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatDate, formatTime } = useFormatter();
-  const [now, setNow] = useState(() => getCurrentTimestamp(clock));
-  useForeground(() => setNow(getCurrentTimestamp(clock)));
+  const [, renderAgain] = useReducer((renderCount) => renderCount + 1, 0);
+  useForeground(renderAgain);
 
+  const now = getCurrentTimestamp(clock);
   const { date, time } = findNextReminder(reminderState, now);
   const key = KEYS_BY_DAY_COUNT[countDaysBetween(getDatePart(now), date)] ?? 'reminders.next.later';
   return (

@@ -7,6 +7,7 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { version: '1.0.0', hostUri: 'laptop.invalid:8081' } },
 }));
 jest.mock('expo-sqlite', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure() {} }));

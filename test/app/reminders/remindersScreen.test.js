@@ -160,3 +160,13 @@ test('a failed write is shown and leaves the reminder on', async () => {
 
   expect(screen.getByRole('switch', { name: 'Reminder at 20:00' })).toBeChecked();
 });
+
+test("the next reminder moves to tomorrow on a return after today's time", async () => {
+  const services = await openReminders(await createReminderDiary([{}]));
+
+  await setAppState(services, 'background');
+  services.clock.setNow('2027-01-14T21:00:00+01:00');
+  await setAppState(services, 'active');
+
+  expect(screen.getByText('Next: tomorrow at 20:00')).toBeOnTheScreen();
+});
