@@ -19,6 +19,8 @@
  * @property {{choose: (dialog: Dialog) => Promise<string | null>}} dialogs Resolves with the id of
  *   the pressed button, or null when the dialog is dismissed.
  * @property {import('react').ComponentType<DateTimePickerProps>} DateTimePicker Open while mounted.
+ * @property {import('react').ComponentType<{uri: string, label: string, onError: (error) => void,
+ *   style: object}>} VideoPlayer Plays while mounted.
  * @property {SystemSettings} systemSettings
  * @property {Files} files
  * @property {Documents} documents

@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { createResearchApi } from '../api/createResearchApi';
+import { VideoPlayer } from '../device/VideoPlayer';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { createBrowserDocuments, createBrowserShareSheet } from './browser/documents';
 import { browserClock, browserConnectivity, browserLocale } from './browser/environment';
@@ -39,5 +40,6 @@ export async function createPreviewServices({ apiUrl }) {
     photoPicker: createBrowserPhotoPicker(fakes),
     secureStorage: browserSecureStorage,
     shareSheet: createBrowserShareSheet(fakes),
+    VideoPlayer,
   };
 }

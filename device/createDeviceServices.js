@@ -24,6 +24,7 @@ import { shareSheet } from './shareSheet';
 import { createSplashScreen } from './splashScreen';
 import { deleteDatabase, openConnection } from './sqlite';
 import { systemSettings } from './systemSettings';
+import { VideoPlayer } from './VideoPlayer';
 
 /** @returns {Omit<import('../context/serviceTypes').Services, 'database'>} */
 export function createDeviceServices() {
@@ -56,5 +57,6 @@ export function createDeviceServices() {
     shareSheet,
     splashScreen: createSplashScreen(),
     systemSettings,
+    VideoPlayer,
   };
 }

@@ -16,6 +16,7 @@ import { createFakeSecureStorage } from './secureStorage';
 import { createFakeShareSheet } from './shareSheet';
 import { createFakeSplashScreen } from './splashScreen';
 import { createFakeSystemSettings } from './systemSettings';
+import { FakeVideoPlayer } from './VideoPlayer';
 
 /**
  * The fakes that the tests and the preview share. Each one lists its service's members first,
@@ -45,5 +46,6 @@ export function createFakeServices({ clock, files }) {
     shareSheet: createFakeShareSheet(files),
     splashScreen: createFakeSplashScreen(),
     systemSettings: createFakeSystemSettings(),
+    VideoPlayer: FakeVideoPlayer,
   };
 }

@@ -6,6 +6,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { version: '1.0.0', hostUri: 'laptop.invalid:8081' } },
 }));
+jest.mock('expo-video', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));

@@ -12,6 +12,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Testing Library reads the state of the iOS switch only; on Android it needs aria-checked.
+jest.mock('react-native/Libraries/Components/Switch/Switch', () => {
+  const Switch = jest.requireActual('react-native/Libraries/Components/Switch/Switch').default;
+  return { __esModule: true, default: (props) => <Switch {...props} aria-checked={props.value} /> };
+});
+
 jest.mock('zustand', () => ({ ...jest.requireActual('zustand'), create: mockCreateStore }));
 
 // FAST_CHECK_SEED explores other inputs; a failure prints the seed that reproduces it.

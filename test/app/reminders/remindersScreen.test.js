@@ -1,24 +1,15 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listReminders } from '../../../db/reminders';
+import { pressButton, pressControl, setSwitch } from '../../support/controls';
 import { createReminderDiary, storePainEntry } from '../../support/reminders';
-import { flushPromises, renderApp, setAppState } from '../../support/renderApp';
+import { renderApp, setAppState } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
-
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await flushPromises();
-}
-
-async function setSwitch(name, value) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
-  await flushPromises();
-}
 
 async function openReminders(services) {
   await renderApp({ services });
-  await press('tab', 'Settings');
-  await press('button', /^Reminders/);
+  await pressControl('tab', 'Settings');
+  await pressButton(/^Reminders/);
   return services;
 }
 
@@ -27,7 +18,7 @@ const listSchedules = ({ notifier }) => [...notifier.schedules.values()];
 test('a changed time replaces the schedule', async () => {
   const services = await openReminders(await createReminderDiary([{}]));
 
-  await press('button', '20:00, change time');
+  await pressButton('20:00, change time');
   await pickDateTime('07:30');
 
   expect(await screen.findByText('Next: tomorrow at 07:30')).toBeOnTheScreen();
@@ -37,8 +28,8 @@ test('a changed time replaces the schedule', async () => {
 test('Saturday and Sunday are scheduled as ISO weekdays 6 and 7', async () => {
   const services = await openReminders(await createReminderDiary([{ weekdays: [1, 6] }]));
 
-  await press('checkbox', 'Sunday');
-  await press('checkbox', 'Monday');
+  await pressControl('checkbox', 'Sunday');
+  await pressControl('checkbox', 'Monday');
 
   expect(listSchedules(services)).toMatchObject([{ weekdays: [6, 7] }]);
   expect(screen.getByText('Next: Saturday, 16 January at 20:00')).toBeOnTheScreen();
@@ -47,7 +38,7 @@ test('Saturday and Sunday are scheduled as ISO weekdays 6 and 7', async () => {
 test('the last weekday cannot be removed', async () => {
   await openReminders(await createReminderDiary([{ weekdays: [1] }]));
 
-  await press('checkbox', 'Monday');
+  await pressControl('checkbox', 'Monday');
 
   expect(screen.getByRole('checkbox', { name: 'Monday' })).toBeChecked();
   expect(screen.getByText(/^Keep at least one day/)).toBeOnTheScreen();
@@ -64,7 +55,7 @@ test('switching a reminder off cancels it', async () => {
 test('deleting a reminder cancels it', async () => {
   const services = await openReminders(await createReminderDiary([{}]));
 
-  await press('button', 'Delete the reminder at 20:00');
+  await pressButton('Delete the reminder at 20:00');
   await pressDialogButton('Delete');
 
   expect(await screen.findByText('No reminders yet')).toBeOnTheScreen();
@@ -74,7 +65,7 @@ test('deleting a reminder cancels it', async () => {
 test('a third reminder removes the add button', async () => {
   await openReminders(await createReminderDiary([{}, { time: '08:00' }]));
 
-  await press('button', 'Add a reminder');
+  await pressButton('Add a reminder');
   await pickDateTime('13:00');
 
   expect(await screen.findByRole('switch', { name: 'Reminder at 13:00' })).toBeChecked();
@@ -96,7 +87,7 @@ test('a refused prompt shows the banner and leaves the new reminder disabled', a
   services.notifier.setPromptAnswer('denied');
   await openReminders(services);
 
-  await press('button', 'Add a reminder');
+  await pressButton('Add a reminder');
   await pickDateTime('20:00');
 
   expect(await screen.findByRole('switch', { name: 'Reminder at 20:00' })).not.toBeChecked();
@@ -122,7 +113,7 @@ describe('with the permission denied', () => {
   test('the banner opens the system settings', async () => {
     const services = await openDeniedReminders({});
 
-    await press('button', 'Open phone settings');
+    await pressButton('Open phone settings');
 
     expect(services.systemSettings.openedPages).toEqual(['app']);
   });
@@ -144,7 +135,7 @@ test('a phone with an exact alarm setting gets a link to it', async () => {
   services.systemSettings.hasExactAlarmSetting = true;
   await openReminders(services);
 
-  await press('button', /^Reminders arrive late\?/);
+  await pressButton(/^Reminders arrive late\?/);
 
   expect(services.systemSettings.openedPages).toEqual(['exactAlarms']);
 });
