@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_PADDING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Button } from '../ui/Button';
@@ -11,8 +12,6 @@ import { Text } from '../ui/Text';
 import { PageDots } from './PageDots';
 
 const PAGE_COUNT = 3;
-// Above this scale a long word of the title breaks on a screen that is 320 points wide.
-const TITLE_MAX_FONT_SCALE = 1.7;
 
 /** One welcome page. children follow the message, and the first page has no onBack. */
 export function OnboardingPage({
@@ -25,6 +24,7 @@ export function OnboardingPage({
   children,
 }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Screen>
@@ -44,8 +44,7 @@ export function OnboardingPage({
         <Text
           role="heading"
           aria-level={1}
-          variant="title"
-          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+          variant={isLargeText ? 'heading' : 'title'}
           style={styles.text}
         >
           {title}

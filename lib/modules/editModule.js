@@ -14,7 +14,7 @@ import { findKeyForUnit } from './units';
  * Returns the module that takes the edited type and unit: original itself, its catalog sibling, or
  * null when only a new custom module can.
  */
-export function findEditTarget(setup, original, values) {
+function findEditTarget(setup, original, values) {
   if (isUnusedCustomModule(setup, original) || !hasDifferentMeasure(original, values))
     return original;
   const key = values.fieldType === original.fieldType && findKeyForUnit(original.key, values.unit);
