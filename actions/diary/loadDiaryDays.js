@@ -6,13 +6,12 @@ import { listEntries } from '../../db/entries';
 import { listDrafts } from '../../db/entryDrafts';
 import { listFindingsInRange } from '../../db/findings';
 import { listModules } from '../../db/modules';
-import { getCurrentTemplate } from '../../db/templates';
 import { addDays, countDaysBetween, getMonthEnd, listDates } from '../../lib/dates';
 import { calculateStreak } from '../../lib/diary/calculateStreak';
 import { buildDiaryDays } from '../../lib/diary/diaryDays';
-import { listFormModules } from '../../lib/diary/entryForm';
 import { createPeriod } from '../../lib/evaluation/createPeriod';
 import { listDayStates } from '../../lib/evaluation/dayStates';
+import { listOrderedModules } from '../evaluation/loadRecords';
 
 const WEEK_STRIP_DAY_COUNT = 7;
 // The history has no upper bound: after westward travel an entry can be later than today.
@@ -20,10 +19,8 @@ const MAX_DATE = '9999-12-31';
 
 /** Lists the current template's modules in its order, then the archived daily modules. */
 async function listDailyModules(connection) {
-  const template = await getCurrentTemplate(connection, 'daily');
-  const modules = (await listModules(connection)).filter((module) => module.scope === 'daily');
-  const moduleIds = modules.map((module) => module.id);
-  return listFormModules(template, modules, moduleIds);
+  const modules = await listOrderedModules(connection);
+  return modules.filter((module) => module.scope === 'daily');
 }
 
 /** Returns a DiaryDay with isEpisodeDay for each of dates, which must not be empty. */

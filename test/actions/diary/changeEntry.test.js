@@ -1,7 +1,10 @@
 import { deleteEntryAndDraft, saveDraft, saveEntry } from '../../../actions/diary/changeEntry';
+import { loadRecords } from '../../../actions/evaluation/loadRecords';
+import { listSharedRecords } from '../../../actions/research/sharedData';
 import { getEntry } from '../../../db/entries';
 import { createDiary, readDraftDates, readSavedValues } from '../../support/diary';
 import { readTemplate } from '../../support/modules';
+import { giveConsent } from '../../support/research';
 import { runWithEachWriteFailing } from '../../support/writeFaults';
 
 const DATE = '2027-01-14';
@@ -59,6 +62,27 @@ test('the search text holds the folded note and text answers, and no option code
     connection.getFirstAsync('SELECT search_text FROM entries'),
   );
   expect(row).toEqual({ search_text: 'grosse müdigkeit übel' });
+});
+
+test('the evaluation reads the saved values of an entry that has a draft', async () => {
+  const services = await createChangedDiary();
+
+  const { entries } = await services.database.read((connection) =>
+    loadRecords(connection, { startDate: DATE, endDate: DATE }),
+  );
+
+  expect(entries.map((entry) => Object.values(entry.values))).toEqual([[2]]);
+});
+
+test('the upload holds the saved values of an entry that has a draft', async () => {
+  const services = await createChangedDiary();
+  await giveConsent(services);
+
+  const sharedRecords = await services.database.read((connection) =>
+    listSharedRecords(connection, { after: null, limit: 10 }),
+  );
+
+  expect(sharedRecords.map(({ record }) => record.values)).toEqual([{ pain: 2 }]);
 });
 
 describe.each(['error', 'crash'])('with an injected %s at each write', (mode) => {

@@ -51,14 +51,14 @@ test('the history is grouped by month, newest first', async () => {
   const entries = Object.fromEntries(dates.map((date) => [date, { pain: 1 }]));
   await renderHome(await createDiary({ entries }));
 
-  const texts = screen.getAllByText(/^(January|December 2026|Sunday|Saturday|Wednesday)$/);
+  const items = screen.getAllByRole(/heading|button/, { name: /^January$|^December 2026$|, Done/ });
 
-  expect(texts.map((text) => text.props.children)).toEqual([
+  expect(items.map(({ props }) => props.accessibilityLabel ?? props.children)).toEqual([
     'January',
-    'Sunday',
-    'Saturday',
+    'Sunday, 3 Jan 2027, Done, Pain 1',
+    'Saturday, 2 Jan 2027, Done, Pain 1',
     'December 2026',
-    'Wednesday',
+    'Wednesday, 30 Dec 2026, Done, Pain 1',
   ]);
 });
 
