@@ -13,6 +13,7 @@ import { createFinding } from '../../lib/findings/createFinding';
 import { getCurrentTimestamp } from '../../lib/timestamps';
 import { createTestDiary } from './createTestDiary';
 import { seedOnboarding } from './seedOnboarding';
+import { synchronousAesGcm } from './synchronousAesGcm';
 
 /** Returns a diary with one entry, and one finding that has one photo per item of photos. */
 export async function createFilledDiary({
@@ -40,7 +41,7 @@ export async function createFilledDiary({
     const finding = { id: services.createId(), type: 'lab', title: note, startAt: timestamp };
     await upsertFinding(connection, createFinding({ ...finding, attachments }));
   });
-  return services;
+  return { ...services, cipher: { ...services.cipher, ...synchronousAesGcm } };
 }
 
 export async function createBackupBytes(services, password = null) {

@@ -4,7 +4,7 @@ import { getSettings } from '../../../db/settings';
 import { createFilledDiary, inspectBytes } from '../../support/backups';
 import { enterText, pressButton, setSwitch } from '../../support/controls';
 import { flushPromises, renderApp, restartApp } from '../../support/renderApp';
-import { openSettingsRow, startButtonAction } from '../../support/settingsScreen';
+import { openSettingsRow } from '../../support/settingsScreen';
 import { pressDialogButton } from '../../support/systemUi';
 
 let services;
@@ -26,7 +26,7 @@ async function fillPasswords(password = 'long enough', repetition = password) {
 test('a saved backup opens with its password, and Settings shows its date', async () => {
   await fillPasswords();
 
-  await startButtonAction('Save backup to a folder');
+  await pressButton('Save backup to a folder');
   await screen.findByRole('heading', { name: 'Backup saved' });
   await pressButton('Done');
 
@@ -41,7 +41,7 @@ test.each([
 ])('the passwords %j and %j are refused', async (password, repetition, message) => {
   await fillPasswords(password, repetition);
 
-  await startButtonAction('Save backup to a folder');
+  await pressButton('Save backup to a folder');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(services.documents.listSavedFiles()).toEqual([]);
@@ -52,7 +52,7 @@ test('turning the password off warns, and saves a file that needs none', async (
 
   await setSwitch('Protect with a password', false);
   expect(screen.getByText(/^Anyone who gets this file/)).toBeOnTheScreen();
-  await startButtonAction('Save backup to a folder');
+  await pressButton('Save backup to a folder');
 
   await screen.findByRole('heading', { name: 'Backup saved' });
   const [{ bytes }] = services.documents.listSavedFiles();
@@ -65,7 +65,7 @@ test.each([
 ])('answering %j after sharing sets the last backup to %j', async (answer, expectedTime) => {
   await fillPasswords();
 
-  await startButtonAction('Send with another app');
+  await pressButton('Send with another app');
   await pressDialogButton(answer);
 
   await flushPromises();
@@ -74,7 +74,7 @@ test.each([
 
 test('a shared backup is removed at the next launch', async () => {
   await fillPasswords();
-  await startButtonAction('Send with another app');
+  await pressButton('Send with another app');
   await pressDialogButton('Yes, it is saved');
   expect(await services.files.list('exports')).toHaveLength(1);
 
@@ -87,7 +87,7 @@ test('the result names the photos that were missing', async () => {
   await services.files.remove('photos', 'p0.jpg');
   await fillPasswords();
 
-  await startButtonAction('Save backup to a folder');
+  await pressButton('Save backup to a folder');
 
   expect(await screen.findByText(/^1 photo was no longer on this phone/)).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('a full disk shows an error and keeps the password', async () => {
   await fillPasswords();
   services.files.failWrites(3);
 
-  await startButtonAction('Save backup to a folder');
+  await pressButton('Save backup to a folder');
 
   expect(await screen.findByText('The backup could not be saved')).toBeOnTheScreen();
   await pressDialogButton('OK');
@@ -111,7 +111,7 @@ test('a backup shows progress, and cancelling it leaves no file', async () => {
     return new Promise((resolve) => (finishDerivation = () => resolve(salt)));
   });
   await fillPasswords();
-  await startButtonAction('Save backup to a folder');
+  await pressButton('Save backup to a folder');
   const progressBar = await screen.findByRole('progressbar', { name: 'Working on the password' });
   expect(progressBar).toHaveAccessibilityValue({ now: 40 });
 

@@ -6,7 +6,7 @@ import { enterText, pressButton, pressControl } from '../../support/controls';
 import { createReminderDiary } from '../../support/reminders';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { giveConsent } from '../../support/research';
-import { openSettingsRow, startButtonAction } from '../../support/settingsScreen';
+import { openSettingsRow } from '../../support/settingsScreen';
 
 let services;
 
@@ -20,7 +20,7 @@ const countEntries = async () => (await services.database.read(getDiarySummary))
 
 async function submitDeletion(text) {
   await enterText('Type DELETE to confirm', text);
-  await startButtonAction('Delete everything');
+  await pressButton('Delete everything');
 }
 
 test('typing the word deletes the diary and returns to onboarding', async () => {
@@ -49,7 +49,7 @@ test('the word is DELETE in German too', async () => {
   await pressButton('Alle Daten löschen');
 
   await enterText('Tippe zur Bestätigung DELETE', 'DELETE');
-  await startButtonAction('Alles löschen');
+  await pressButton('Alles löschen');
 
   expect(await screen.findByText('Alle Daten wurden gelöscht')).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ import { createTestDiary } from '../../support/createTestDiary';
 import { createReminderDiary, deliverAt } from '../../support/reminders';
 import { flushPromises, renderApp } from '../../support/renderApp';
 import { giveConsent } from '../../support/research';
-import { openSettingsRow, startButtonAction } from '../../support/settingsScreen';
+import { openSettingsRow } from '../../support/settingsScreen';
 import { pressDialogButton } from '../../support/systemUi';
 
 let services;
@@ -29,19 +29,20 @@ afterEach(() => jest.restoreAllMocks());
 async function chooseFile(bytes) {
   services.documents.setFileToPick({ name: 'diary.okapi', bytes });
   await openSettingsRow(services, 'Restore a backup');
-  await startButtonAction('Choose a backup file');
+  await pressButton('Choose a backup file');
 }
 
 async function confirmRestore() {
-  await startButtonAction('Restore this backup');
+  await pressButton('Restore this backup');
   await pressDialogButton('Replace diary');
+  await flushPromises();
   await screen.findByText('Your diary is restored');
 }
 
 test('restoring from Settings shows the restored findings', async () => {
   await chooseFile(await createBackupBytes(source, 'long enough'));
   await enterText('Backup password', 'long enough');
-  await startButtonAction('Open backup');
+  await pressButton('Open backup');
 
   await confirmRestore();
 
@@ -50,13 +51,13 @@ test('restoring from Settings shows the restored findings', async () => {
 });
 
 test('restoring from the welcome screen leads to the tabs, with all photos', async () => {
-  services = await createTestDiary();
+  services = await createTestDiary({ cipher: source.cipher });
   services.documents.setFileToPick({ name: 'diary.okapi', bytes: await createBackupBytes(source) });
   await renderApp({ services });
 
   await pressButton('Restore a backup');
-  await startButtonAction('Choose a backup file');
-  await startButtonAction('Restore this backup');
+  await pressButton('Choose a backup file');
+  await pressButton('Restore this backup');
 
   await screen.findByText('Your diary is restored');
   expect(await screen.findByRole('tab', { name: 'Diary' })).toBeOnTheScreen();
@@ -77,7 +78,7 @@ test('the offered backup returns to the review, which still restores', async () 
   await pressButton(/^Back up this diary first/);
   await enterText('Password', 'long enough');
   await enterText('Repeat the password', 'long enough');
-  await startButtonAction('Save backup to a folder');
+  await pressButton('Save backup to a folder');
   await pressButton('Done');
   await confirmRestore();
 
@@ -88,7 +89,7 @@ test('the offered backup returns to the review, which still restores', async () 
 test('declining the confirmation keeps the diary', async () => {
   await chooseFile(await createBackupBytes(source));
 
-  await startButtonAction('Restore this backup');
+  await pressButton('Restore this backup');
   await pressDialogButton('Cancel');
 
   await flushPromises();
@@ -108,7 +109,7 @@ test('a wrong password is shown at the field, which keeps its text', async () =>
   await chooseFile(await createBackupBytes(source, 'long enough'));
 
   await enterText('Backup password', 'long enouhg');
-  await startButtonAction('Open backup');
+  await pressButton('Open backup');
 
   expect(await screen.findByText(/^This password does not open the backup/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Backup password')).toHaveDisplayValue('long enouhg');
@@ -142,10 +143,11 @@ test('the message for an oversized file states the limit', async () => {
 test('a full disk shows an error and keeps the diary', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   await chooseFile(await createBackupBytes(source));
-  await startButtonAction('Restore this backup');
+  await pressButton('Restore this backup');
   services.files.failWrites(2);
 
   await pressDialogButton('Replace diary');
+  await flushPromises();
 
   expect(await screen.findByText('The backup could not be restored')).toBeOnTheScreen();
   expect(await services.files.list('photos')).toEqual(['p0.jpg']);
@@ -155,9 +157,10 @@ test('the confirmation announces a withdrawal, which is then sent', async () => 
   await giveConsent(services);
   await chooseFile(await createBackupBytes(source));
 
-  await startButtonAction('Restore this backup');
+  await pressButton('Restore this backup');
   expect(await screen.findByTestId('dialog')).toHaveTextContent(/Restoring withdraws that number/);
   await pressDialogButton('Replace diary');
+  await flushPromises();
 
   await waitFor(() => expect(services.researchServer.listWithdrawnIds()).toHaveLength(1));
 });
