@@ -16,7 +16,7 @@ import { countDays, listRuns } from './dayStates';
  */
 
 /** Lists the episode findings that start in period. */
-export function listStartedEpisodes(period) {
+function listStartedEpisodes(period) {
   return period.events
     .filter(({ dayIndex, finding }) => finding.type === 'episode' && dayIndex >= 0)
     .map(({ finding }) => finding);
