@@ -12,10 +12,11 @@ test("a reminder arrives at its time and opens today's entry", async ({ page }) 
   await pickDateTime(page, '20:00');
   await expect(page.getByText('Next: today at 20:00')).toBeVisible();
 
-  await page.clock.fastForward('10:00:00');
+  await page.clock.setSystemTime(new Date('2027-01-14T19:59:00+01:00'));
+  await page.clock.fastForward('01:00');
   await pressDialogButton(page, 'Tap notification');
 
-  await expect(page.getByRole('radio', { name: 'Pain 6' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Pain 6', exact: true })).toBeVisible();
 });
 
 test('the app lock holds after a reload until the user is recognised', async ({ page }) => {

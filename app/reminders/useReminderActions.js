@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { addReminder } from '../../actions/reminders/addReminder';
+import { updateReminder } from '../../actions/reminders/updateReminder';
 import { useServices } from '../../context/ServicesContext';
-import { deleteReminder, upsertReminder } from '../../db/reminders';
+import { deleteReminder } from '../../db/reminders';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { toggleWeekday } from '../../lib/reminders/weekdays';
@@ -14,10 +15,7 @@ export function useReminderActions(requestPermission) {
   const services = useServices();
   const confirmAction = useConfirm();
 
-  const storeChanges = (reminder, changes) =>
-    services.database.write((connection) =>
-      upsertReminder(connection, { ...reminder, ...changes }),
-    );
+  const storeChanges = ({ id }, changes) => updateReminder(services, id, () => changes);
 
   const [createReminder] = useAction(async (time) =>
     addReminder(services, { time, isEnabled: await requestPermission() }),
@@ -27,11 +25,14 @@ export function useReminderActions(requestPermission) {
     if (!isEnabled || (await requestPermission())) await storeChanges(reminder, { isEnabled });
     else showToast({ message: t('reminders.denied.title') });
   });
-  const [changeWeekday] = useAction(async (reminder, weekday) => {
-    const weekdays = toggleWeekday(reminder.weekdays, weekday);
+  const [changeWeekday] = useAction(({ id }, weekday) => {
     services.haptics.signalSelection();
-    if (weekdays.length > 0) await storeChanges(reminder, { weekdays });
-    else showToast({ message: t('reminders.lastWeekday') });
+    return updateReminder(services, id, (reminder) => {
+      const weekdays = toggleWeekday(reminder.weekdays, weekday);
+      if (weekdays.length > 0) return { weekdays };
+      showToast({ message: t('reminders.lastWeekday') });
+      return {};
+    });
   });
   const [removeReminder] = useAction(async ({ id }) => {
     if (await confirmAction({ title: t('reminders.deleteQuestion') })) {

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listReminders } from '../../../db/reminders';
 import { pressButton, pressControl, setSwitch } from '../../support/controls';
 import { createReminderDiary, storePainEntry } from '../../support/reminders';
-import { renderApp, setAppState } from '../../support/renderApp';
+import { flushPromises, renderApp, setAppState } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
 async function openReminders(services) {
@@ -50,6 +50,17 @@ test('switching a reminder off cancels it', async () => {
   await setSwitch('Reminder at 20:00', false);
 
   expect(listSchedules(services)).toEqual([]);
+});
+
+test('a weekday change survives a switch change made before the screen reloads', async () => {
+  const services = await openReminders(await createReminderDiary([{ weekdays: [6, 7] }]));
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Sunday' }));
+  fireEvent(screen.getByRole('switch', { name: 'Reminder at 20:00' }), 'valueChange', false);
+  await flushPromises();
+
+  const reminders = await services.database.read(listReminders);
+  expect(reminders).toMatchObject([{ weekdays: [6], isEnabled: false }]);
 });
 
 test('deleting a reminder cancels it', async () => {
