@@ -17,10 +17,10 @@ function injectStorageFault({ databaseFaults, files, splashScreen }, faultName) 
   };
 }
 
-async function fillEmptyDiary(services, scenarioName) {
+async function fillEmptyDiary(services, { scenario, seed = '1' }) {
   const database = await openDiary(services);
   const { isOnboarded } = await database.read(getSettings);
-  if (!isOnboarded) await loadScenario({ ...services, database }, scenarioName);
+  if (!isOnboarded) await loadScenario({ ...services, database }, scenario, Number(seed));
   await database.close();
 }
 
@@ -28,6 +28,7 @@ async function fillEmptyDiary(services, scenarioName) {
  * Applies the page's query parameters.
  * @param {object} options
  * @param {'demo' | 'large'} [options.scenario] Fills an empty diary.
+ * @param {string} [options.seed] The integer seed of a generated scenario.
  * @param {'granted' | 'denied'} [options.camera]
  * @param {'granted' | 'denied'} [options.notifications]
  * @param {'none'} [options.passcode]
@@ -35,7 +36,7 @@ async function fillEmptyDiary(services, scenarioName) {
  * @param {string} [options.fontScale] Such as 2.
  */
 export async function applyPreviewOptions(services, options) {
-  if (options.scenario) await fillEmptyDiary(services, options.scenario);
+  if (options.scenario) await fillEmptyDiary(services, options);
   services.photoPicker.setPermission(options.camera ?? 'granted');
   services.notifier.setPermission(options.notifications ?? 'granted');
   services.authenticator.setAvailable(options.passcode !== 'none');
