@@ -8,7 +8,7 @@ export function toDayNumber(date) {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
-export function fromDayNumber(dayNumber) {
+function fromDayNumber(dayNumber) {
   return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
