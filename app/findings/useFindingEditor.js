@@ -28,7 +28,7 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
   const services = useServices();
   const confirmAction = useConfirm();
   const [form, setForm] = useState(initialForm);
-  const [wasRefused, setWasRefused] = useState(false);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const leaveScreen = useLeaveGuard(!isEqual(form, unchangedForm));
 
   useEffect(() => {
@@ -75,7 +75,7 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
   const [saveForm, isSaving] = useAction(async () => {
     const result = parseForm();
     if (result.finding === null) {
-      setWasRefused(true);
+      setWasSubmitted(true);
       onInvalid(Object.keys(result.errors)[0]);
       return;
     }
@@ -93,14 +93,14 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
     leaveScreen();
   });
 
-  const errors = wasRefused ? parseForm().errors : {};
+  const errors = wasSubmitted ? parseForm().errors : {};
   return {
     form,
     errors: Object.fromEntries(
-      Object.entries(errors).map(([path, { key, parameters }]) => [path, t(key, parameters)]),
+      Object.entries(errors).map(([path, error]) => [path, t(error.key, error)]),
     ),
     // ModuleField translates the InputError itself.
-    getInputError: (moduleId) => errors[`inputs.${moduleId}`]?.parameters,
+    getInputError: (moduleId) => errors[`inputs.${moduleId}`],
     changeForm,
     changeInput,
     addPhotos,

@@ -60,7 +60,7 @@ export function DoseEditor({ dose, episode, medicines, latestDoses, onAddMedicin
   function selectMedicine(medicineId) {
     const medicine = medicines.find((candidate) => candidate.id === medicineId);
     const { amount, unit } = getRepeatDose(medicine, latestDoses, fieldProps.form.date);
-    fieldProps.updateForm({ medicineId, amount: formatter.formatNumber(amount), unit });
+    fieldProps.changeForm({ medicineId, amount: formatter.formatNumber(amount), unit });
   }
 
   const [saveForm, isSaving] = useAction(async () => {

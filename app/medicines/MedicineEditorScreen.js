@@ -49,7 +49,7 @@ function MedicineEditor({ medicine, doseCount }) {
     () => createMedicineForm(medicine, today, formatter),
     (currentForm) => parseMedicineForm(currentForm, medicine, decimalSeparator),
   );
-  const { form, updateForm } = fieldProps;
+  const { form, changeForm } = fieldProps;
   const leaveScreen = useLeaveGuard(hasChanges);
 
   const [saveForm, isSaving] = useAction(async () => {
@@ -85,7 +85,7 @@ function MedicineEditor({ medicine, doseCount }) {
               label={t('medicines.correction')}
               description={t('medicines.correctionHint')}
               value={form.isCorrection}
-              onValueChange={(isCorrection) => updateForm({ isCorrection })}
+              onValueChange={(isCorrection) => changeForm({ isCorrection })}
             />
           </RowGroup>
         )}

@@ -22,12 +22,12 @@ export function ModuleEditorScreen({ route }) {
   const { t } = useTranslation();
   const labelInputRef = useRef(null);
   const editor = useModuleEditor(route.params);
-  const { original, form, editedModule, errors, isUsed, changeForm } = editor;
+  const { original, form, editedModule, getError, isUsed, changeForm } = editor;
 
   function handleDone() {
     // Focusing scrolls the name, and so its error, into view.
     if (form.label.trim() === '') labelInputRef.current.focus();
-    editor.submitForm();
+    editor.applyForm();
   }
 
   return (
@@ -39,7 +39,7 @@ export function ModuleEditorScreen({ route }) {
           label={t('setup.editor.label')}
           placeholder={t('setup.editor.labelPlaceholder')}
           value={form.label}
-          error={errors.label}
+          error={getError('label')}
           onChangeText={(label) => changeForm({ label })}
           maxLength={MAX_LABEL_LENGTH}
         />
@@ -51,7 +51,7 @@ export function ModuleEditorScreen({ route }) {
           <NumberSettings
             form={form}
             catalogUnits={listCatalogUnits(original?.key)}
-            errors={errors}
+            getError={getError}
             onChange={changeForm}
           />
         )}
@@ -59,7 +59,7 @@ export function ModuleEditorScreen({ route }) {
           <OptionSettings
             options={form.options}
             hint={isUsed ? t('setup.editor.optionsHint') : null}
-            error={errors.options}
+            error={getError('options')}
             onChange={(options) => changeForm({ options })}
           />
         )}

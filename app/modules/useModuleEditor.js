@@ -1,10 +1,10 @@
-import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../context/FormatterContext';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { describeModule } from '../../lib/modules/describeModule';
 import { createModule, editModule, previewModule } from '../../lib/modules/editModule';
@@ -23,25 +23,20 @@ export function useModuleEditor({ scope, moduleKey }) {
   // A snapshot, so that the screen does not change while it slides out after an edit.
   const [setup] = useState(() => useModuleSetupStore.getState()[scope].draftSetup);
   const original = findModule(setup, moduleKey) ?? null;
-  const [initialForm] = useState(() =>
-    createModuleForm(original && describeModule(original, t), formatter),
+  const { form, fields, hasChanges, changeForm, getError, submitForm } = useForm(
+    () => createModuleForm(original && describeModule(original, t), formatter),
+    (currentForm) => parseModuleForm(currentForm, formatter.decimalSeparator),
   );
-  const [form, setForm] = useState(initialForm);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-
-  const hasChanges = !isEqual(form, initialForm);
   const leaveScreen = useLeaveGuard(hasChanges);
-  const { values, errors = {} } = parseModuleForm(form, formatter.decimalSeparator);
 
-  const [submitForm] = useAction(async () => {
-    setWasSubmitted(true);
-    if (!values) return;
+  const [applyForm] = useAction(async () => {
+    if (!submitForm()) return;
     if (!original) {
-      updateDraftSetup(scope, () => createModule(setup, values));
+      updateDraftSetup(scope, () => createModule(setup, fields));
     } else if (hasChanges) {
-      const decisions = await askRenameQuestions(setup, original, values);
+      const decisions = await askRenameQuestions(setup, original, fields);
       if (!decisions) return;
-      updateDraftSetup(scope, () => editModule(setup, original, values, t, decisions));
+      updateDraftSetup(scope, () => editModule(setup, original, fields, t, decisions));
     }
     leaveScreen();
   });
@@ -56,19 +51,15 @@ export function useModuleEditor({ scope, moduleKey }) {
     leaveScreen();
   });
 
-  const shownErrors = wasSubmitted ? Object.entries(errors) : [];
   return {
     original,
     form,
-    editedModule: values ? previewModule(setup, original, values, t) : null,
-    errors: Object.fromEntries(
-      shownErrors.map(([name, error]) => [name, t(error.messageKey, error)]),
-    ),
+    editedModule: fields ? previewModule(setup, original, fields, t) : null,
+    getError,
     isUsed: setup.usedKeys.includes(moduleKey),
     canDelete: original !== null && isUnusedCustomModule(setup, original),
-    changeForm: (changes) =>
-      setForm((current) => changeModuleForm(current, changes, moduleKey, formatter)),
-    submitForm,
+    changeForm: (changes) => changeForm(changeModuleForm(form, changes, moduleKey, formatter)),
+    applyForm,
     deleteModule,
   };
 }

@@ -4,7 +4,7 @@ import { MAX_DOSE_UNIT_LENGTH } from '../../constants/medicineLimits';
 import { FieldRow } from '../ui/FieldRow';
 import { TextField } from '../ui/TextField';
 
-export function AmountFields({ form, updateForm, getError }) {
+export function AmountFields({ form, changeForm, getError }) {
   const { t } = useTranslation();
   return (
     <FieldRow>
@@ -13,7 +13,7 @@ export function AmountFields({ form, updateForm, getError }) {
         keyboardType="decimal-pad"
         value={form.amount}
         error={getError('amount')}
-        onChangeText={(amount) => updateForm({ amount })}
+        onChangeText={(amount) => changeForm({ amount })}
       />
       <TextField
         label={t('medicines.unit')}
@@ -22,7 +22,7 @@ export function AmountFields({ form, updateForm, getError }) {
         maxLength={MAX_DOSE_UNIT_LENGTH}
         value={form.unit}
         error={getError('unit')}
-        onChangeText={(unit) => updateForm({ unit })}
+        onChangeText={(unit) => changeForm({ unit })}
       />
     </FieldRow>
   );

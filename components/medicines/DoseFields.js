@@ -9,7 +9,7 @@ import { SelectField } from '../ui/SelectField';
 import { TextField } from '../ui/TextField';
 import { AmountFields } from './AmountFields';
 
-export function DoseFields({ form, updateForm, getError, medicines, today, onSelectMedicine }) {
+export function DoseFields({ form, changeForm, getError, medicines, today, onSelectMedicine }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -19,19 +19,19 @@ export function DoseFields({ form, updateForm, getError, medicines, today, onSel
         value={form.medicineId}
         onChange={onSelectMedicine}
       />
-      <AmountFields form={form} updateForm={updateForm} getError={getError} />
+      <AmountFields form={form} changeForm={changeForm} getError={getError} />
       <FieldRow>
         <DateField
           label={t('medicines.date')}
           maximumDate={today}
           value={form.date}
-          onChange={(date) => updateForm({ date })}
+          onChange={(date) => changeForm({ date })}
         />
         <TimeField
           label={t('medicines.time')}
           value={form.time}
           error={getError('time')}
-          onChange={(time) => updateForm({ time })}
+          onChange={(time) => changeForm({ time })}
         />
       </FieldRow>
       <TextField
@@ -40,7 +40,7 @@ export function DoseFields({ form, updateForm, getError, medicines, today, onSel
         autoCorrect={false}
         maxLength={MAX_LOT_NUMBER_LENGTH}
         value={form.lotNumber}
-        onChangeText={(lotNumber) => updateForm({ lotNumber })}
+        onChangeText={(lotNumber) => changeForm({ lotNumber })}
       />
     </Card>
   );

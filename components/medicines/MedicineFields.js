@@ -9,7 +9,7 @@ import { AmountFields } from './AmountFields';
 
 const KINDS = ['regular', 'as_needed'];
 
-export function MedicineFields({ form, updateForm, getError }) {
+export function MedicineFields({ form, changeForm, getError }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -19,22 +19,22 @@ export function MedicineFields({ form, updateForm, getError }) {
         maxLength={MAX_MEDICINE_NAME_LENGTH}
         value={form.name}
         error={getError('name')}
-        onChangeText={(name) => updateForm({ name })}
+        onChangeText={(name) => changeForm({ name })}
       />
       <SegmentedControl
         label={t('medicines.kind')}
         options={KINDS.map((kind) => ({ value: kind, label: t(`medicines.kinds.${kind}`) }))}
         value={form.kind}
-        onChange={(kind) => updateForm({ kind })}
+        onChange={(kind) => changeForm({ kind })}
       />
-      <AmountFields form={form} updateForm={updateForm} getError={getError} />
+      <AmountFields form={form} changeForm={changeForm} getError={getError} />
       <TextField
         label={t('medicines.frequency')}
         placeholder={t('medicines.frequencyPlaceholder')}
         autoCapitalize="none"
         maxLength={MAX_FREQUENCY_LENGTH}
         value={form.frequency}
-        onChangeText={(frequency) => updateForm({ frequency })}
+        onChangeText={(frequency) => changeForm({ frequency })}
       />
     </Card>
   );

@@ -6,7 +6,7 @@ import { Card } from '../ui/Card';
 import { DateField } from '../ui/DateTimeField';
 
 /** The dates of the edited dosage, or of the added one if isAdded. */
-export function PeriodFields({ form, updateForm, getError, isAdded, canRestart }) {
+export function PeriodFields({ form, changeForm, getError, isAdded, canRestart }) {
   const { t } = useTranslation();
   const startField = isAdded ? 'changeDate' : 'startDate';
   return (
@@ -16,22 +16,22 @@ export function PeriodFields({ form, updateForm, getError, isAdded, canRestart }
         hint={isAdded && t('medicines.changeHint')}
         value={form[startField]}
         error={getError('startDate')}
-        onChange={(date) => updateForm({ [startField]: date })}
+        onChange={(date) => changeForm({ [startField]: date })}
       />
       <DateField
         label={t('medicines.endDate')}
         placeholder={t('medicines.notStopped')}
         value={form.endDate}
         error={getError('endDate')}
-        onChange={(endDate) => updateForm({ endDate })}
-        onClear={() => updateForm({ endDate: null })}
+        onChange={(endDate) => changeForm({ endDate })}
+        onClear={() => changeForm({ endDate: null })}
       />
       {canRestart && (
         <Button
           variant="outline"
           icon="restart"
           label={t('medicines.restart')}
-          onPress={() => updateForm({ isRestart: true, endDate: null })}
+          onPress={() => changeForm({ isRestart: true, endDate: null })}
         />
       )}
     </Card>

@@ -11,8 +11,8 @@ import { TextField } from '../ui/TextField';
 // The numeric keypad of iOS has no minus sign.
 const BOUND_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-/** @param {{catalogUnits: string[], errors: Record<string, string>}} props */
-export function NumberSettings({ form, catalogUnits, errors, onChange }) {
+/** @param {{catalogUnits: string[], getError: (name: string) => string | undefined}} props */
+export function NumberSettings({ form, catalogUnits, getError, onChange }) {
   const { t } = useTranslation();
   return (
     <View style={styles.fields}>
@@ -40,7 +40,7 @@ export function NumberSettings({ form, catalogUnits, errors, onChange }) {
             label={t(`setup.editor.${name}`)}
             placeholder={t('setup.editor.optional')}
             value={form[name]}
-            error={errors[name]}
+            error={getError(name)}
             onChangeText={(text) => onChange({ [name]: text })}
             keyboardType={BOUND_KEYBOARD_TYPE}
             autoCorrect={false}

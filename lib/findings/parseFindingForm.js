@@ -1,12 +1,15 @@
 import { MAX_EPISODE_COUNT, MAX_TITLE_LENGTH } from '../../constants/findingLimits';
 import { isBlankLabRow, parseLabRow } from '../labs/labRow';
 import { parseFieldInputs } from '../values/fieldInput';
+import { toFormError } from '../values/toFormError';
 import { createFinding } from './createFinding';
 import { getFormEnd } from './findingForm';
 import { countSecondsBetween } from './findingTimes';
 
+/** @typedef {import('../values/toFormError').FormError} FormError */
+
 function createError(name, parameters) {
-  return { key: `findings.errors.${name}`, parameters };
+  return { key: `findings.errors.${name}`, ...parameters };
 }
 
 function findTitleError(title) {
@@ -39,7 +42,7 @@ function parseEpisodeFields(form, { modules, formatter, savedFinding }) {
   const errors = Object.fromEntries(
     Object.entries(answers.errors).map(([moduleId, error]) => [
       `inputs.${moduleId}`,
-      { key: `values.errors.${error.code}`, parameters: error },
+      toFormError(error),
     ]),
   );
   const episodeCount = /^\d+$/.test(form.episodeCount.trim()) ? Number(form.episodeCount) : 0;
@@ -72,8 +75,8 @@ function parseLabRows(rows, decimalSeparator) {
  * @param {string} context.now
  * @param {string} context.timeZone
  * @param {object} context.formatter
- * @returns {{finding: object | null, errors: Record<string, {key: string, parameters?: object}>}}
- *   errors holds translation keys by field path: title, start, end, episodeCount,
+ * @returns {{finding: object | null, errors: Record<string, FormError>}}
+ *   errors is keyed by field path: title, start, end, episodeCount,
  *   inputs.<moduleId> or labRows.<rowId>.<field>. finding is null if there is an error.
  */
 export function parseFindingForm(form, context) {

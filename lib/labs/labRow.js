@@ -1,4 +1,5 @@
 import { parseNumber } from '../values/parseNumber';
+import { toFormError } from '../values/toFormError';
 import { formatLabNumber, formatLabValue } from './formatLabValue';
 import { getLabNameKey, getLabSeriesKey } from './labCodes';
 import { parseLabResult } from './parseLabResult';
@@ -76,14 +77,10 @@ export function changeLabRow(row, field, text, suggestions, formatter) {
   }
 }
 
-function toMessage(error) {
-  return error && { key: `values.errors.${error.code}`, parameters: error };
-}
-
 /**
  * @param {LabRow} row
- * @returns {{labValue: object} | {errors: Record<string, {key: string, parameters?: object}>}}
- *   errors is keyed by field, and holds translation keys.
+ * @returns {{labValue: object} | {errors: Record<string, import('../values/toFormError').FormError>}}
+ *   errors is keyed by field.
  */
 export function parseLabRow(row, decimalSeparator) {
   const result = parseLabResult(row.result, decimalSeparator);
@@ -93,9 +90,14 @@ export function parseLabRow(row, decimalSeparator) {
 
   const errorEntries = Object.entries({
     name: row.name.trim() === '' && { key: 'labs.errors.nameRequired' },
-    result: result.value === null ? { key: 'labs.errors.valueRequired' } : toMessage(result.error),
-    refLow: isRangeReversed ? { key: 'labs.errors.rangeReversed' } : toMessage(low.error),
-    refHigh: toMessage(high.error),
+    result:
+      result.value === null
+        ? { key: 'labs.errors.valueRequired' }
+        : result.error && toFormError(result.error),
+    refLow: isRangeReversed
+      ? { key: 'labs.errors.rangeReversed' }
+      : low.error && toFormError(low.error),
+    refHigh: high.error && toFormError(high.error),
   }).filter(([, error]) => error);
   if (errorEntries.length > 0) return { errors: Object.fromEntries(errorEntries) };
 

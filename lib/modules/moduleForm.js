@@ -2,6 +2,7 @@ import { MODULE_CATALOG, SCALE_RANGE } from '../../constants/moduleCatalog';
 import { foldText } from '../foldText';
 import { toFieldInput } from '../values/fieldInput';
 import { parseNumber } from '../values/parseNumber';
+import { toFormError } from '../values/toFormError';
 import { hasOptions } from './definitions';
 import { findKeyForUnit } from './units';
 
@@ -70,11 +71,11 @@ function parseNumberSettings(form, decimalSeparator) {
   const errors = {};
   const [min, max] = ['min', 'max'].map((name) => {
     const { value = null, error } = parseNumber(form[name], decimalSeparator);
-    if (error) errors[name] = { ...error, messageKey: `values.errors.${error.code}` };
+    if (error) errors[name] = toFormError(error);
     return value;
   });
   if (min !== null && max !== null && min > max) {
-    errors.max = { messageKey: 'setup.errors.minAboveMax' };
+    errors.max = { key: 'setup.errors.minAboveMax' };
   }
   return { settings: { unit: form.unit.trim() || null, min, max }, errors };
 }
@@ -85,10 +86,9 @@ function parseOptionSettings(form) {
     .filter(({ label }) => label !== '');
   const distinctCount = new Set(options.map(({ label }) => foldText(label))).size;
   const errors = {};
-  if (distinctCount < options.length)
-    errors.options = { messageKey: 'setup.errors.duplicateOption' };
+  if (distinctCount < options.length) errors.options = { key: 'setup.errors.duplicateOption' };
   else if (options.length < MIN_OPTION_COUNT)
-    errors.options = { messageKey: 'setup.errors.tooFewOptions' };
+    errors.options = { key: 'setup.errors.tooFewOptions' };
   return { settings: { options }, errors };
 }
 
@@ -99,15 +99,14 @@ function parseTypeSettings(form, decimalSeparator) {
 }
 
 /**
- * Validates form, ignoring the fields that its type does not have. The message of an error is
- * t(error.messageKey, error).
- * @returns {{values: object} | {errors: Record<string, {messageKey: string}>}}
+ * Validates form, ignoring the fields that its type does not have.
+ * @returns {{fields: object} | {errors: Record<string, import('../values/toFormError').FormError>}}
  */
 export function parseModuleForm(form, decimalSeparator) {
   const label = form.label.trim();
   const { settings, errors } = parseTypeSettings(form, decimalSeparator);
-  if (label === '') errors.label = { messageKey: 'setup.errors.labelRequired' };
+  if (label === '') errors.label = { key: 'setup.errors.labelRequired' };
   if (Object.keys(errors).length > 0) return { errors };
   const defaults = { unit: null, min: null, max: null, options: [] };
-  return { values: { label, fieldType: form.fieldType, ...defaults, ...settings } };
+  return { fields: { label, fieldType: form.fieldType, ...defaults, ...settings } };
 }

@@ -19,7 +19,7 @@ const parseOptions = (...labels) =>
 
 test('a blank name is refused', () => {
   expect(parseForm({ label: '  ' }).errors).toEqual({
-    label: { messageKey: 'setup.errors.labelRequired' },
+    label: { key: 'setup.errors.labelRequired' },
   });
 });
 
@@ -29,22 +29,22 @@ test.each([
   ['', '38,9', null, 38.9],
   ['-5', '-5', -5, -5],
 ])('the bounds "%s" and "%s" are %s and %s', (minText, maxText, min, max) => {
-  expect(parseRange(minText, maxText).values).toMatchObject({ min, max });
+  expect(parseRange(minText, maxText).fields).toMatchObject({ min, max });
 });
 
 test('a minimum above the maximum is refused', () => {
-  expect(parseRange('1', '0').errors).toEqual({ max: { messageKey: 'setup.errors.minAboveMax' } });
+  expect(parseRange('1', '0').errors).toEqual({ max: { key: 'setup.errors.minAboveMax' } });
 });
 
 test.each([
   ['12abc', 'values.errors.notANumber'],
   ['1,250', 'values.errors.ambiguousSeparator'],
-])('the bound "%s" gives %s', (text, messageKey) => {
-  expect(parseRange(text, '').errors.min.messageKey).toBe(messageKey);
+])('the bound "%s" gives %s', (text, key) => {
+  expect(parseRange(text, '').errors.min.key).toBe(key);
 });
 
 test('the fields of another type are ignored', () => {
-  expect(parseForm({ fieldType: 'boolean', unit: 'kg', min: 'abc' }).values).toEqual({
+  expect(parseForm({ fieldType: 'boolean', unit: 'kg', min: 'abc' }).fields).toEqual({
     label: 'Peak flow',
     fieldType: 'boolean',
     unit: null,
@@ -55,20 +55,18 @@ test('the fields of another type are ignored', () => {
 });
 
 test('blank options are dropped', () => {
-  expect(parseOptions(' Mild ', '', 'Strong').values.options).toEqual([
+  expect(parseOptions(' Mild ', '', 'Strong').fields.options).toEqual([
     { code: null, label: 'Mild' },
     { code: null, label: 'Strong' },
   ]);
 });
 
 test('a single option is refused', () => {
-  expect(parseOptions('Mild', ' ').errors.options.messageKey).toBe('setup.errors.tooFewOptions');
+  expect(parseOptions('Mild', ' ').errors.options.key).toBe('setup.errors.tooFewOptions');
 });
 
 test('options that differ only in case are refused', () => {
-  expect(parseOptions('Übel', 'übel').errors.options.messageKey).toBe(
-    'setup.errors.duplicateOption',
-  );
+  expect(parseOptions('Übel', 'übel').errors.options.key).toBe('setup.errors.duplicateOption');
 });
 
 describe('changeModuleForm', () => {
