@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../context/ServicesContext';
+import { useAlert } from './useAlert';
 
 /**
  * Wraps an asynchronous event handler: a call is ignored while another one is pending, and a
@@ -9,8 +8,7 @@ import { useServices } from '../context/ServicesContext';
  * @returns {[(...parameters) => Promise<void>, boolean]} The handler, and whether it is pending.
  */
 export function useAction(action, errorKey = 'common.saveFailed') {
-  const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const showAlert = useAlert();
   const [isPending, setIsPending] = useState(false);
   const isPendingRef = useRef(false);
 
@@ -22,11 +20,7 @@ export function useAction(action, errorKey = 'common.saveFailed') {
       await action(...parameters);
     } catch (error) {
       console.warn(`Action failed with ${errorKey}`, error);
-      dialogs.choose({
-        title: t(`${errorKey}.title`),
-        message: t(`${errorKey}.message`),
-        buttons: [{ id: 'ok', label: t('common.ok') }],
-      });
+      showAlert(errorKey);
     } finally {
       isPendingRef.current = false;
       setIsPending(false);

@@ -15,6 +15,7 @@ import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
 import { getDiarySummary } from '../../db/backup';
 import { useAction } from '../../hooks/useAction';
+import { useAlert } from '../../hooks/useAlert';
 import { useQuery } from '../../hooks/useQuery';
 import { isDeletionConfirmed } from '../../lib/isDeletionConfirmed';
 import { showToast } from '../../store/toastStore';
@@ -22,6 +23,7 @@ import { showToast } from '../../store/toastStore';
 export function DeleteAllScreen({ navigation }) {
   const { t } = useTranslation();
   const services = useServices();
+  const showAlert = useAlert();
   const { mode } = useProfile();
   // The counts are optional: a diary that cannot be read can still be deleted.
   const { data: summary } = useQuery(getDiarySummary);
@@ -42,11 +44,7 @@ export function DeleteAllScreen({ navigation }) {
     } else if (await deleteAllData(services)) {
       showToast({ message: t('deletion.done') });
     } else {
-      await services.dialogs.choose({
-        title: t('deletion.incomplete.title'),
-        message: t('deletion.incomplete.message'),
-        buttons: [{ id: 'ok', label: t('common.ok') }],
-      });
+      await showAlert('deletion.incomplete');
     }
   }, 'deletion.failed');
 

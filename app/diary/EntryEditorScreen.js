@@ -6,7 +6,7 @@ import { EntryDateButton } from '../../components/diary/EntryDateButton';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useInitialQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
@@ -17,7 +17,7 @@ export function EntryEditorScreen({ route, navigation }) {
   const { date } = route.params;
   const { t } = useTranslation();
   const today = useToday();
-  const confirmAction = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const query = useInitialQuery(loadEntryEditor, { date });
 
   // Leaving loses nothing, and needs no question, unless the last draft write failed.
@@ -27,15 +27,7 @@ export function EntryEditorScreen({ route, navigation }) {
 
   async function changeDate(nextDate) {
     if (nextDate === date) return;
-    const mayLeave =
-      !hasDraftFailure ||
-      (await confirmAction({
-        title: t('common.leave.title'),
-        message: t('common.leave.message'),
-        confirmLabel: t('common.leave.discard'),
-        cancelLabel: t('common.leave.stay'),
-      }));
-    if (!mayLeave) return;
+    if (hasDraftFailure && !(await confirmDiscard())) return;
     setFailedDraftDate(null);
     navigation.setParams({ date: nextDate });
   }
