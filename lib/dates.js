@@ -49,3 +49,7 @@ export function addMonths(date, monthCount) {
   const monthEndTime = Date.UTC(year, month + monthCount, 0);
   return fromDayNumber(Math.min(unclampedTime, monthEndTime) / MILLISECONDS_PER_DAY);
 }
+
+export function isSameYear(firstDate, secondDate) {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}

@@ -1,24 +1,18 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, PAGE_PADDING } from '../../constants/theme';
-import { useFormatter } from '../../context/FormatterContext';
-import { getMonthStart } from '../../lib/dates';
-import { SectionTitle } from '../ui/SectionTitle';
+import { getDatePart } from '../../lib/timestamps';
+import { MonthTitle } from '../ui/MonthTitle';
 import { FindingRow } from './FindingRow';
 
 /** Lists findings, which are sorted newest first, with a heading above each month. */
 export function FindingList({ findings, today, onOpen, onEndReached }) {
-  const { formatDate } = useFormatter();
-
   function renderFinding({ item: finding, index }) {
-    const monthStart = getMonthStart(finding.startAt);
-    const isFirstOfMonth = index === 0 || getMonthStart(findings[index - 1].startAt) !== monthStart;
-    const isThisYear = monthStart.slice(0, 4) === today.slice(0, 4);
+    const date = getDatePart(finding.startAt);
+    const previousDate = index > 0 ? getDatePart(findings[index - 1].startAt) : undefined;
     return (
       <View style={styles.item}>
-        {isFirstOfMonth && (
-          <SectionTitle>{formatDate(monthStart, isThisYear ? 'month' : 'monthYear')}</SectionTitle>
-        )}
+        <MonthTitle date={date} previousDate={previousDate} today={today} />
         <FindingRow finding={finding} onPress={onOpen} />
       </View>
     );

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../dates';
+import { countDaysBetween, isSameYear } from '../dates';
 
 const RELATIVE_DAY_KEYS = ['common.today', 'common.yesterday'];
 
@@ -15,8 +15,7 @@ export function formatDayName(date, today, formatter, t) {
 /** Returns "Today, 14 Jan", "Tue, 12 Jan" or, in another year, "30 Dec 2026". */
 export function formatShortDay(date, today, formatter, t) {
   const relativeName = getRelativeName(date, today, t);
-  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-  if (!relativeName && !isSameYear) return formatter.formatDate(date, 'medium');
+  if (!relativeName && !isSameYear(date, today)) return formatter.formatDate(date, 'medium');
   const name = relativeName ?? formatter.formatDate(date, 'weekdayShort');
   return `${name}, ${formatter.formatDate(date, 'dayMonth')}`;
 }

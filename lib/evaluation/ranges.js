@@ -1,4 +1,4 @@
-import { addDays, addMonths, countDaysBetween } from '../dates';
+import { addDays, addMonths, countDaysBetween, isSameYear } from '../dates';
 
 /**
  * Two calendar dates, both inclusive.
@@ -32,7 +32,7 @@ export function findRangeError({ startDate, endDate }, today) {
 
 /** Formats both dates. The years are omitted if both equal that of the optional date today. */
 export function formatRange({ startDate, endDate }, formatter, today) {
-  const isCurrentYear = [startDate, endDate].every((date) => today?.startsWith(date.slice(0, 4)));
+  const isCurrentYear = today && isSameYear(startDate, today) && isSameYear(endDate, today);
   const dateStyle = isCurrentYear ? 'dayMonth' : 'medium';
   return [startDate, endDate].map((date) => formatter.formatDate(date, dateStyle)).join(' – ');
 }

@@ -6,9 +6,8 @@ import { HistoryRow } from '../../../components/diary/HistoryRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ErrorState } from '../../../components/ui/ErrorState';
 import { LoadingState } from '../../../components/ui/LoadingState';
-import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { MonthTitle } from '../../../components/ui/MonthTitle';
 import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, PAGE_PADDING } from '../../../constants/theme';
-import { useFormatter } from '../../../context/FormatterContext';
 import { describeModule } from '../../../lib/modules/describeModule';
 
 function HistoryPlaceholder({ query }) {
@@ -21,7 +20,7 @@ function HistoryPlaceholder({ query }) {
 /** The paged days, grouped by month. children scroll above them. */
 export function HistoryList({ query, modules, today, onOpenDate, children }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+
   const days = query.data ?? [];
   const describedModules = useMemo(
     () => modules.map((module) => describeModule(module, t)),
@@ -29,11 +28,9 @@ export function HistoryList({ query, modules, today, onOpenDate, children }) {
   );
 
   function renderDay({ item: day, index }) {
-    const startsMonth = day.date.slice(0, 7) !== days[index - 1]?.date.slice(0, 7);
-    const monthStyle = day.date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear';
     return (
       <View style={styles.item}>
-        {startsMonth && <SectionTitle>{formatDate(day.date, monthStyle)}</SectionTitle>}
+        <MonthTitle date={day.date} previousDate={days[index - 1]?.date} today={today} />
         <HistoryRow day={day} modules={describedModules} today={today} onOpenDate={onOpenDate} />
       </View>
     );
