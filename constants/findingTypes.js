@@ -13,3 +13,6 @@ export const TITLE_SUGGESTIONS = {
   lab: ['blood', 'urine'],
   imaging: ['ultrasound', 'mri', 'xRay'],
 };
+
+/** The icon and color of a diary entry in a list that also holds findings. */
+export const ENTRY_APPEARANCE = { icon: 'book-open-variant', color: 'green' };

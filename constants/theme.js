@@ -61,6 +61,8 @@ export const TYPOGRAPHY = {
 
 export const RADII = { badge: 6, input: 8, card: 12, actionButton: 14, todayCard: 16, pill: 999 };
 
+export const FLOATING_SHADOW = '0 3px 8px rgba(0, 0, 0, 0.28)';
+
 export const PAGE_PADDING = 16;
 export const CARD_GAP = 10;
 export const MIN_TOUCH_SIZE = 48;

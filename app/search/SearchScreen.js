@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { SearchHeader } from '../../components/search/SearchHeader';
 import { SearchMessage } from '../../components/search/SearchMessage';
 import { Chip } from '../../components/ui/Chip';
+import { ChipGroup } from '../../components/ui/ChipGroup';
 import { PAGE_PADDING } from '../../constants/theme';
 import { parseSearchTerms } from '../../lib/search/searchTerms';
 import { SearchResults } from './SearchResults';
@@ -25,7 +26,7 @@ export function SearchScreen({ navigation, route }) {
         onChange={setSearchText}
         onBack={() => navigation.goBack()}
       />
-      <View role="radiogroup" aria-label={t('search.scope.label')} style={styles.scopes}>
+      <ChipGroup label={t('search.scope.label')} style={styles.scopes}>
         {SCOPES.map((scope) => (
           <Chip
             key={scope}
@@ -34,7 +35,7 @@ export function SearchScreen({ navigation, route }) {
             onPress={() => setSelectedScope(scope)}
           />
         ))}
-      </View>
+      </ChipGroup>
       {terms.length === 0 ? (
         <SearchMessage
           icon="magnify"
@@ -55,11 +56,5 @@ export function SearchScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  scopes: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 8,
-    paddingHorizontal: PAGE_PADDING,
-    paddingVertical: 4,
-  },
+  scopes: { paddingHorizontal: PAGE_PADDING, paddingVertical: 4 },
 });

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getTrailingMonths } from '../../lib/evaluation/ranges';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { DateField } from '../ui/DateTimeField';
 import { FieldError } from '../ui/FieldError';
 import { FieldRow } from '../ui/FieldRow';
@@ -26,7 +26,7 @@ export function CustomRangeFields({ range, error, today, lastVisitDate, onChange
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('evaluation.range.shortcuts')} style={styles.shortcuts}>
+      <ChipGroup label={t('evaluation.range.shortcuts')}>
         {shortcuts.map((shortcut) => (
           <Chip
             key={shortcut.label}
@@ -35,7 +35,7 @@ export function CustomRangeFields({ range, error, today, lastVisitDate, onChange
             onPress={() => onChange(shortcut.range)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <FieldRow>
         {['startDate', 'endDate'].map((bound) => (
           <DateField
@@ -51,7 +51,3 @@ export function CustomRangeFields({ range, error, today, lastVisitDate, onChange
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});

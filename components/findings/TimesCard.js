@@ -15,12 +15,12 @@ import { getCurrentTimestamp, getToday } from '../../lib/timestamps';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { FieldError } from '../ui/FieldError';
 import { FieldFrame } from '../ui/FieldFrame';
 import { FieldRow } from '../ui/FieldRow';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { ChipGroup } from './ChipGroup';
 import { TimestampFields } from './TimestampFields';
 
 const EPISODE_END_MODES = ['duration', 'time', 'ongoing', 'unknown'];

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH } from '../../constants/findingLimits';
 import { FINDING_TYPES, TITLE_SUGGESTIONS } from '../../constants/findingTypes';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
+import { SuggestionChips } from '../ui/SuggestionChips';
 import { TextField } from '../ui/TextField';
-import { ChipGroup } from './ChipGroup';
-import { SuggestionChips } from './SuggestionChips';
 
 const COUNTER_THRESHOLD_LENGTH = 100;
 

@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useServices } from '../../context/ServicesContext';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 
 /** @param {{chipRole: 'radio' | 'checkbox', onToggle: (code: string) => void}} props */
 export function OptionChips({ label, options, selectedCodes, chipRole, onToggle }) {
@@ -13,11 +12,7 @@ export function OptionChips({ label, options, selectedCodes, chipRole, onToggle 
   }
 
   return (
-    <View
-      role={chipRole === 'radio' ? 'radiogroup' : 'group'}
-      aria-label={label}
-      style={styles.chips}
-    >
+    <ChipGroup role={chipRole === 'radio' ? 'radiogroup' : 'group'} label={label}>
       {options.map((option) => (
         <Chip
           key={option.code}
@@ -27,10 +22,6 @@ export function OptionChips({ label, options, selectedCodes, chipRole, onToggle 
           onPress={() => toggleOption(option.code)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});

@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_LAB_NAME_LENGTH, MAX_LAB_UNIT_LENGTH } from '../../constants/findingLimits';
 import { splitComparator, toggleComparator } from '../../lib/labs/parseLabResult';
-import { ChipGroup } from '../findings/ChipGroup';
-import { SuggestionChips } from '../findings/SuggestionChips';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { FieldRow } from '../ui/FieldRow';
 import { IconButton } from '../ui/IconButton';
+import { SIGNED_KEYBOARD_TYPE } from '../ui/signedKeyboardType';
+import { SuggestionChips } from '../ui/SuggestionChips';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { LabFlagBadge } from './LabFlagBadge';
 
-// Values and bounds can be negative, and the iOS decimal pad has no minus sign.
-const NUMBER_KEYBOARD_TYPE = Platform.select({
-  ios: 'numbers-and-punctuation',
-  default: 'numeric',
-});
 const COMPARATORS = [
   { comparator: '<', code: 'less', icon: 'less-than' },
   { comparator: '>', code: 'greater', icon: 'greater-than' },
@@ -60,7 +56,7 @@ export function LabRowCard({ row, number, flag, names, units, getError, onChange
       {renderField('name', { maxLength: MAX_LAB_NAME_LENGTH })}
       <SuggestionChips texts={names} onSelect={(name) => onChange('name', name)} />
       <FieldRow>
-        {renderField('result', { keyboardType: NUMBER_KEYBOARD_TYPE })}
+        {renderField('result', { keyboardType: SIGNED_KEYBOARD_TYPE })}
         {renderField('unit', { maxLength: MAX_LAB_UNIT_LENGTH, autoCapitalize: 'none' })}
       </FieldRow>
       <SuggestionChips
@@ -81,8 +77,8 @@ export function LabRowCard({ row, number, flag, names, units, getError, onChange
         ))}
       </ChipGroup>
       <FieldRow>
-        {renderField('refLow', { keyboardType: NUMBER_KEYBOARD_TYPE })}
-        {renderField('refHigh', { keyboardType: NUMBER_KEYBOARD_TYPE })}
+        {renderField('refLow', { keyboardType: SIGNED_KEYBOARD_TYPE })}
+        {renderField('refHigh', { keyboardType: SIGNED_KEYBOARD_TYPE })}
       </FieldRow>
       <Text variant="caption" color={row.isRangeRecalled ? 'teal' : 'secondaryText'}>
         {t(row.isRangeRecalled ? 'labs.rangeRecalled' : 'labs.rangeHint')}

@@ -1,24 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BAR_MAX_FONT_SCALE } from '../../constants/theme';
-import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { BackButton } from './BackButton';
 
 /** The header of a pushed screen, with its back button. children are its trailing controls. */
 export function StackHeader({ title, children }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-left"
-        color="red"
-        size={28}
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton onPress={() => navigation.goBack()} />
       <Text
         role="heading"
         aria-level={1}

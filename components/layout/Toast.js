@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TOUCH_SIZE, PAGE_PADDING, RADII } from '../../constants/theme';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, PAGE_PADDING, RADII } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     borderRadius: RADII.card,
-    boxShadow: '0 3px 8px rgba(0, 0, 0, 0.28)',
+    boxShadow: FLOATING_SHADOW,
   },
   untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1, padding: PAGE_PADDING },

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { FIELD_TYPE_ICONS } from '../../constants/fieldTypes';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { FieldFrame } from '../ui/FieldFrame';
 
 export function FieldTypeChoice({ value, onChange }) {
@@ -10,7 +10,7 @@ export function FieldTypeChoice({ value, onChange }) {
   const label = t('setup.editor.fieldType');
   return (
     <FieldFrame label={label} hint={t(`setup.fieldTypes.${value}.description`)}>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <ChipGroup label={label}>
         {Object.entries(FIELD_TYPE_ICONS).map(([fieldType, icon]) => (
           <Chip
             key={fieldType}
@@ -20,11 +20,7 @@ export function FieldTypeChoice({ value, onChange }) {
             onPress={() => onChange(fieldType)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});

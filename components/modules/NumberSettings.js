@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP } from '../../constants/theme';
 import { MAX_UNIT_LENGTH } from '../../lib/modules/moduleForm';
 import { FieldRow } from '../ui/FieldRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { SIGNED_KEYBOARD_TYPE } from '../ui/signedKeyboardType';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-
-// The numeric keypad of iOS has no minus sign.
-const BOUND_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** @param {{catalogUnits: string[], getError: (name: string) => string | undefined}} props */
 export function NumberSettings({ form, catalogUnits, getError, onChange }) {
@@ -42,7 +40,7 @@ export function NumberSettings({ form, catalogUnits, getError, onChange }) {
             value={form[name]}
             error={getError(name)}
             onChangeText={(text) => onChange({ [name]: text })}
-            keyboardType={BOUND_KEYBOARD_TYPE}
+            keyboardType={SIGNED_KEYBOARD_TYPE}
             autoCorrect={false}
           />
         ))}

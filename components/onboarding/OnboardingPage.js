@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_PADDING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { BackButton } from '../layout/BackButton';
 import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { PageDots } from './PageDots';
 
@@ -28,17 +28,7 @@ export function OnboardingPage({
   const insets = useSafeAreaInsets();
   return (
     <Screen>
-      <View style={styles.header}>
-        {onBack && (
-          <IconButton
-            icon="chevron-left"
-            color="red"
-            size={28}
-            label={t('common.back')}
-            onPress={onBack}
-          />
-        )}
-      </View>
+      <View style={styles.header}>{onBack && <BackButton onPress={onBack} />}</View>
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.picture}>{picture}</View>
         <Text

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FINDING_TYPES } from '../../constants/findingTypes';
+import { ENTRY_APPEARANCE, FINDING_TYPES } from '../../constants/findingTypes';
 import { useFormatter } from '../../context/FormatterContext';
 import { useTheme } from '../../context/ThemeContext';
 import { describeRecord } from '../../lib/research/describeRecord';
@@ -11,8 +11,6 @@ import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/IconCircle';
 import { Text } from '../ui/Text';
 import { RawPayload } from './RawPayload';
-
-const ENTRY_APPEARANCE = { icon: 'book-open-variant', color: 'green' };
 
 function RecordValues({ record, modules }) {
   const { t, i18n } = useTranslation();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BAR_MAX_FONT_SCALE, PAGE_PADDING } from '../../constants/theme';
+import { BackButton } from '../layout/BackButton';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 
@@ -11,13 +12,7 @@ export function SearchHeader({ value, placeholder, onChange, onBack }) {
   const label = t('search.label');
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-left"
-        color="red"
-        size={28}
-        label={t('common.back')}
-        onPress={onBack}
-      />
+      <BackButton onPress={onBack} />
       <TextField
         isLabelHidden
         role="searchbox"

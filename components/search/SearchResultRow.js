@@ -1,14 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FINDING_TYPES } from '../../constants/findingTypes';
+import { ENTRY_APPEARANCE, FINDING_TYPES } from '../../constants/findingTypes';
 import { useFormatter } from '../../context/FormatterContext';
 import { createExcerpt, highlightTerms } from '../../lib/search/createExcerpt';
 import { getDatePart } from '../../lib/timestamps';
 import { ListRow } from '../ui/ListRow';
 import { HighlightedText } from './HighlightedText';
-
-const ENTRY_APPEARANCE = { icon: 'book-open-variant', color: 'green' };
 
 /** @param {{result: import('../../db/search').SearchResult, terms: string[]}} props */
 export const SearchResultRow = memo(function SearchResultRow({ result, terms, onPress }) {

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { BAR_MAX_FONT_SCALE, PAGE_PADDING, RADII } from '../../constants/theme';
+import { BAR_MAX_FONT_SCALE, FLOATING_SHADOW, PAGE_PADDING, RADII } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
     borderRadius: RADII.actionButton,
-    boxShadow: '0 3px 8px rgba(0, 0, 0, 0.28)',
+    boxShadow: FLOATING_SHADOW,
   },
   extended: { paddingHorizontal: 18 },
 });

@@ -1,8 +1,10 @@
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
+import { LIGHT_COLORS } from '../../constants/theme';
+
 // The mark has the same colors in both themes, like the app icon.
-const BRAND_COLOR = '#A72626';
-const PAGE_COLOR = '#FFFFFF';
+const BRAND_COLOR = LIGHT_COLORS.primary;
+const PAGE_COLOR = LIGHT_COLORS.onPrimary;
 
 export function Logo({ size = 104 }) {
   return (

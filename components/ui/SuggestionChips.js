@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '../ui/Chip';
+import { Chip } from './Chip';
 
 /** One scrolling row of texts that fill the field above. It renders nothing without texts. */
 export function SuggestionChips({ texts, selectedText, onSelect }) {
