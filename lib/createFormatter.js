@@ -95,7 +95,6 @@ export function createFormatter({ language, regionCode, uses24HourClock }, t) {
 
   return {
     language,
-    regionCode,
     decimalSeparator: language === 'de' ? ',' : '.',
     formatNumber,
     formatDate,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,22 +11,17 @@ import { Text } from '../../components/ui/Text';
 import { MAX_PHOTO_COUNT } from '../../constants/findingLimits';
 import { useServices } from '../../context/ServicesContext';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useForeground } from '../../hooks/useForeground';
+import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 
 /** Returns whether the camera permission is denied. It is read again whenever isPicking changes. */
 function useIsCameraDenied(isPicking) {
   const { photoPicker } = useServices();
-  const [isDenied, setIsDenied] = useState(false);
-  const readPermission = useCallback(() => {
-    photoPicker.getCameraPermission().then(
-      (permission) => setIsDenied(permission === 'denied'),
-      (error) => console.warn('getCameraPermission failed', error),
-    );
-  }, [photoPicker]);
+  const [permission, reloadPermission] = useDeviceStatus(photoPicker.getCameraPermission);
 
-  useEffect(readPermission, [readPermission, isPicking]);
-  useForeground(readPermission);
-  return isDenied;
+  useEffect(() => {
+    reloadPermission();
+  }, [reloadPermission, isPicking]);
+  return permission === 'denied';
 }
 
 /** onAdd receives a function that opens a picker and resolves with photo URIs. */

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BAR_MAX_FONT_SCALE, FLOATING_SHADOW, PAGE_PADDING, RADII } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
@@ -7,20 +7,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The main action of a tab. isExtended shows the label beside the icon. */
-export function FloatingButton({ icon, label, isExtended = false, isPending = false, onPress }) {
+export function FloatingButton({ icon, label, isExtended = false, onPress }) {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isPending}
+
       onPress={onPress}
       style={[styles.button, isExtended && styles.extended, { backgroundColor: colors.primary }]}
     >
-      {isPending ? (
-        <ActivityIndicator color={colors.onPrimary} aria-hidden />
-      ) : (
-        <Icon name={icon} color="onPrimary" size={isExtended ? 22 : 28} />
-      )}
+      <Icon name={icon} color="onPrimary" size={isExtended ? 22 : 28} />
       {isExtended && (
         <Text variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {label}
