@@ -23,7 +23,7 @@ const SELECT_FINDINGS = `
  * Lists whole findings. clauses is the SQL that follows FROM findings, with bound parameters.
  * @returns {Promise<Finding[]>}
  */
-export async function queryFindings(connection, clauses, parameters = []) {
+async function queryFindings(connection, clauses, parameters = []) {
   const rows = await connection.getAllAsync(`${SELECT_FINDINGS} ${clauses}`, parameters);
   return rows.map((row) => ({
     ...row,
@@ -38,6 +38,11 @@ export async function queryFindings(connection, clauses, parameters = []) {
 export async function getFinding(connection, findingId) {
   const [finding] = await queryFindings(connection, 'WHERE id = ?', [findingId]);
   return finding ?? null;
+}
+
+/** Lists all findings, oldest first. */
+export function listFindings(connection) {
+  return queryFindings(connection, 'ORDER BY start_at, id');
 }
 
 /** Lists the findings that touch the inclusive date range, oldest first. */

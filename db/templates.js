@@ -1,4 +1,6 @@
-import { MODULE_COLUMNS, toModule } from './modules';
+import { sort } from 'd3-array';
+
+import { listModules, MODULE_COLUMNS, toModule } from './modules';
 
 /**
  * @typedef {object} Template
@@ -48,5 +50,17 @@ export async function insertTemplate(connection, { id, scope, moduleIds, created
     `INSERT INTO template_modules (template_version_id, module_id, position)
      SELECT ?, value, key FROM json_each(?)`,
     [id, JSON.stringify(moduleIds)],
+  );
+}
+
+/** Lists the modules in the order of the current templates, and the archived ones last. */
+export async function listOrderedModules(connection) {
+  const templates = [
+    await getCurrentTemplate(connection, 'daily'),
+    await getCurrentTemplate(connection, 'episode'),
+  ];
+  const activeIds = templates.flatMap((template) => template?.modules ?? []).map(({ id }) => id);
+  return sort(await listModules(connection), ({ id }) =>
+    activeIds.includes(id) ? activeIds.indexOf(id) : activeIds.length,
   );
 }

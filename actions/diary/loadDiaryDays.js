@@ -6,12 +6,12 @@ import { listEntries } from '../../db/entries';
 import { listDrafts } from '../../db/entryDrafts';
 import { listFindingsInRange } from '../../db/findings';
 import { listModules } from '../../db/modules';
+import { listOrderedModules } from '../../db/templates';
 import { addDays, countDaysBetween, getMonthEnd, listDates } from '../../lib/dates';
 import { calculateStreak } from '../../lib/diary/calculateStreak';
 import { buildDiaryDays } from '../../lib/diary/diaryDays';
 import { createPeriod } from '../../lib/evaluation/createPeriod';
 import { listDayStates } from '../../lib/evaluation/dayStates';
-import { listOrderedModules } from '../evaluation/loadRecords';
 
 const WEEK_STRIP_DAY_COUNT = 7;
 // The history has no upper bound: after westward travel an entry can be later than today.

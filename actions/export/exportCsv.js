@@ -1,7 +1,7 @@
 import { listDoses } from '../../db/doses';
 import { listEntries } from '../../db/entries';
 import { listDrafts } from '../../db/entryDrafts';
-import { queryFindings } from '../../db/findings';
+import { listFindings } from '../../db/findings';
 import { listMedicines } from '../../db/medicines';
 import { listModules } from '../../db/modules';
 import { getProfile } from '../../db/profile';
@@ -13,14 +13,14 @@ import { getCurrentTimestamp, getToday } from '../../lib/timestamps';
 
 const ALL_DATES = { startDate: '0000-01-01', endDate: '9999-12-31' };
 
-async function readDiary(connection) {
+async function loadDiary(connection) {
   return {
     profile: await getProfile(connection),
     settings: await getSettings(connection),
     modules: await listModules(connection),
     entries: await listEntries(connection, ALL_DATES),
     drafts: await listDrafts(connection, ALL_DATES),
-    findings: await queryFindings(connection, 'ORDER BY start_at, id'),
+    findings: await listFindings(connection),
     medicines: await listMedicines(connection),
     doses: await listDoses(connection),
   };
@@ -31,7 +31,7 @@ async function readDiary(connection) {
  * @returns {Promise<{tableName: string, rowCount: number, text: string}[]>}
  */
 export async function buildCsvFiles({ database }, { t, formatter }) {
-  const diary = await database.read(readDiary);
+  const diary = await database.read(loadDiary);
   const modules = diary.modules.map((module) => describeModule(module, t));
   return Object.entries(TABLE_BUILDERS).map(([tableName, buildTable]) => {
     const table = buildTable({ ...diary, modules, t, formatter });
@@ -43,10 +43,10 @@ export async function buildCsvFiles({ database }, { t, formatter }) {
  * Writes one CSV file per table, then stores the time of the export.
  * @returns {Promise<{tableName: string, rowCount: number, uri: string}[]>} Entries first.
  */
-export async function exportCsv(services, presentation) {
+export async function exportCsv(services, localization) {
   const { database, files, clock } = services;
   const exportedFiles = [];
-  for (const { text, ...csvFile } of await buildCsvFiles(services, presentation)) {
+  for (const { text, ...csvFile } of await buildCsvFiles(services, localization)) {
     const fileName = `okapi-${csvFile.tableName}-${getToday(clock)}.csv`;
     exportedFiles.push({ ...csvFile, uri: await files.writeText('exports', fileName, text) });
   }

@@ -1,5 +1,5 @@
 import { updateSettings } from '../../db/settings';
-import { readSetup } from './readSetup';
+import { loadSetup } from './loadSetup';
 import { writeSetup } from './writeSetup';
 
 export function saveSetup(services, setup) {
@@ -11,7 +11,8 @@ export function completeOnboarding(services, dailySetup) {
   const { regionCode } = services.locale.getLocale();
   return services.database.write(async (connection) => {
     await writeSetup(connection, services, dailySetup);
-    await writeSetup(connection, services, await readSetup(connection, 'episode', regionCode));
+    const episodeSetup = await loadSetup(connection, { scope: 'episode', regionCode });
+    await writeSetup(connection, services, episodeSetup);
     await updateSettings(connection, { isOnboarded: true });
   });
 }

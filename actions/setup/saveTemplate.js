@@ -1,6 +1,6 @@
 import { getCurrentTemplate } from '../../db/templates';
 import { activateModule, addCustomModule, findModule } from '../../lib/modules/setup';
-import { readSetup } from './readSetup';
+import { loadSetup } from './loadSetup';
 import { writeSetup } from './writeSetup';
 
 function appendItem(setup, item) {
@@ -13,7 +13,7 @@ function appendItem(setup, item) {
 
 /** Does the work of saveTemplate inside the caller's transaction. */
 export async function writeTemplate(connection, services, scope, items) {
-  const setup = await readSetup(connection, scope);
+  const setup = await loadSetup(connection, { scope });
   await writeSetup(connection, services, items.reduce(appendItem, { ...setup, activeKeys: [] }));
   return getCurrentTemplate(connection, scope);
 }

@@ -13,10 +13,10 @@ import { ExportButton } from '../../components/report/ExportButton';
 import { useFormatter } from '../../context/FormatterContext';
 import { getLastVisitDate } from '../../db/evaluation';
 import { useQuery } from '../../hooks/useQuery';
-import { useReportExport } from '../../hooks/useReportExport';
 import { useToday } from '../../hooks/useToday';
 import { findRangeError, formatRange, getTrailingDays } from '../../lib/evaluation/ranges';
 import { useEvaluation } from './useEvaluation';
+import { useReportExport } from './useReportExport';
 
 const DEFAULT_DAY_COUNT = 30;
 

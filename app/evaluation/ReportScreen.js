@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listOrderedModules } from '../../actions/evaluation/loadRecords';
 import { Footer } from '../../components/layout/Footer';
 import { HeaderButton } from '../../components/layout/HeaderButton';
 import { QueryContent } from '../../components/layout/QueryContent';
@@ -17,12 +16,13 @@ import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { updateSettings } from '../../db/settings';
+import { listOrderedModules } from '../../db/templates';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useInitialQuery } from '../../hooks/useQuery';
-import { useReportExport } from '../../hooks/useReportExport';
 import { formatRange } from '../../lib/evaluation/ranges';
 import { normalizeReportOptions } from '../../lib/report/reportOptions';
+import { useReportExport } from './useReportExport';
 
 /** Edits the stored options of the report, and exports the report of route.params.range. */
 export function ReportScreen({ route }) {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { loadDetailQuestions } from '../../actions/findings/loadFindingEditor';
 import { SeverityField } from '../../components/findings/SeverityField';
 import { TimesCard } from '../../components/findings/TimesCard';
 import { TitleFields } from '../../components/findings/TitleFields';
@@ -21,7 +22,6 @@ import { describeModule } from '../../lib/modules/describeModule';
 import { EpisodeDoses } from '../medicines/EpisodeDoses';
 import { EpisodeDetails } from './EpisodeDetails';
 import { LabSection } from './LabSection';
-import { loadDetailQuestions } from './loadFindingEditor';
 import { PhotoSection } from './PhotoSection';
 import { useErrorScroll } from './useErrorScroll';
 import { useFindingEditor } from './useFindingEditor';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { loadFindingEditor } from '../../actions/findings/loadFindingEditor';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -13,7 +14,6 @@ import { changeEndMode, createFindingForm, toFindingForm } from '../../lib/findi
 import { getEpisodeName } from '../../lib/modules/conditions';
 import { getCurrentTimestamp } from '../../lib/timestamps';
 import { FindingEditor } from './FindingEditor';
-import { loadFindingEditor } from './loadFindingEditor';
 
 function LoadedFindingEditor({ data, type, endMode }) {
   const { t } = useTranslation();

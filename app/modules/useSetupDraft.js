@@ -1,14 +1,10 @@
 import { useEffect } from 'react';
 
-import { readSetup } from '../../actions/setup/readSetup';
+import { loadSetup } from '../../actions/setup/loadSetup';
 import { useServices } from '../../context/ServicesContext';
 import { useQuery } from '../../hooks/useQuery';
 import { rebaseSetup } from '../../lib/modules/setup';
 import { useModuleSetupStore } from '../../store/moduleSetupStore';
-
-function loadSetup(connection, { scope, regionCode }) {
-  return readSetup(connection, scope, regionCode);
-}
 
 /**
  * Keeps the store's draft of scope based on the stored setup while the caller is mounted.

@@ -1,4 +1,3 @@
-import { readSetup } from '../../../actions/setup/readSetup';
 import { completeOnboarding, saveSetup } from '../../../actions/setup/saveSetup';
 import { upsertDraft } from '../../../db/entryDrafts';
 import { listModules, listUsedModuleKeys } from '../../../db/modules';
@@ -22,7 +21,7 @@ const WATER = { label: 'Water', fieldType: 'number', unit: 'ml' };
 let services;
 
 const loadSetup = (scope = 'daily') =>
-  services.database.read((connection) => readSetup(connection, scope, 'GB'));
+  services.database.read((connection) => loadSetup(connection, { scope, regionCode: 'GB' }));
 const changeModule = (setup, key, changes) =>
   updateModule(setup, { ...findModule(setup, key), ...changes });
 
@@ -158,7 +157,7 @@ test('completeOnboarding stores nothing when any of its writes fails', async () 
     createServices: createTestDiary,
     runOperation: async (faultyServices) => {
       const setup = await faultyServices.database.read((connection) =>
-        readSetup(connection, 'daily'),
+        loadSetup(connection, { scope: 'daily' }),
       );
       await completeOnboarding(faultyServices, setup);
     },

@@ -8,7 +8,7 @@ import { createSetup } from '../../lib/modules/setup';
  * Reads the stored setup of scope. Before the first template, the starter set is the active list.
  * @returns {Promise<import('../../lib/modules/setup').Setup>}
  */
-export async function readSetup(connection, scope, regionCode) {
+export async function loadSetup(connection, { scope, regionCode }) {
   const template = await getCurrentTemplate(connection, scope);
   const profile = await getProfile(connection);
   const activeKeys = template

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { exportReport } from '../actions/evaluation/exportReport';
-import { useFormatter } from '../context/FormatterContext';
-import { useServices } from '../context/ServicesContext';
-import { useAction } from './useAction';
+import { exportReport } from '../../actions/evaluation/exportReport';
+import { useFormatter } from '../../context/FormatterContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
 
 /**
  * Returns the handler that exports the report of range, and the step in progress or null.
- * @returns {[() => Promise<void>, import('../actions/evaluation/exportReport').ReportStep | null]}
+ * @returns {[() => Promise<void>, import('../../actions/evaluation/exportReport').ReportStep | null]}
  */
 export function useReportExport(range) {
   const { t } = useTranslation();
