@@ -1,3 +1,5 @@
+import { MAX_DATE } from '../constants/dates';
+
 /**
  * @typedef {object} SearchResult
  * @property {'entry' | 'finding'} kind
@@ -8,8 +10,7 @@
  * @property {string} text The other searched texts: note and text values, or description and lab names.
  */
 
-// Sorts after every date and timestamp.
-const FIRST_PAGE_CURSOR = { occurredAt: '9999', id: '' };
+const FIRST_PAGE_CURSOR = { occurredAt: MAX_DATE, id: '' };
 
 const SELECT_ENTRIES = `
   SELECT 'entry' AS kind, id, date AS occurredAt, NULL AS findingType, NULL AS title,

@@ -1,7 +1,7 @@
+import { MILLISECONDS_PER_DAY } from '../constants/dates';
+
 // Calendar dates are YYYY-MM-DD strings. The arithmetic is in UTC, which has no DST, and avoids
 // Date's local accessors, because Hermes keeps the previous time zone until the app restarts.
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the number of days since 1970-01-01. */
 export function toDayNumber(date) {

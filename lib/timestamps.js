@@ -1,7 +1,8 @@
+import { MILLISECONDS_PER_DAY } from '../constants/dates';
+
 // A timestamp is ISO 8601 local time with its UTC offset, such as 2027-01-14T06:40:00+01:00.
 
 const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 // Constructing an Intl.DateTimeFormat costs about 100 times as much as using one.
 const formatsByTimeZone = new Map();

@@ -1,5 +1,6 @@
 import { extent } from 'd3-array';
 
+import { MAX_DATE } from '../../constants/dates';
 import { MODULE_CATALOG } from '../../constants/moduleCatalog';
 import { getLatestEntryRun, listDiaryDates } from '../../db/diaryDays';
 import { listEntries } from '../../db/entries';
@@ -7,15 +8,14 @@ import { listDrafts } from '../../db/entryDrafts';
 import { listFindingsInRange } from '../../db/findings';
 import { listModules } from '../../db/modules';
 import { listOrderedModules } from '../../db/templates';
-import { addDays, countDaysBetween, getMonthEnd, listDates } from '../../lib/dates';
+import { getTrailingDays } from '../../lib/dateRanges';
+import { countDaysBetween, getMonthEnd, listDates } from '../../lib/dates';
 import { calculateStreak } from '../../lib/diary/calculateStreak';
 import { buildDiaryDays } from '../../lib/diary/diaryDays';
 import { createPeriod } from '../../lib/evaluation/createPeriod';
 import { listDayStates } from '../../lib/evaluation/dayStates';
 
 const WEEK_STRIP_DAY_COUNT = 7;
-// The history has no upper bound: after westward travel an entry can be later than today.
-const MAX_DATE = '9999-12-31';
 
 /** Lists the current template's modules in its order, then the archived daily modules. */
 async function listDailyModules(connection) {
@@ -43,7 +43,7 @@ async function listDays(connection, dates, modules, today) {
 
 /** Loads the seven days that end today, the streak and the daily modules. */
 export async function loadHomeSummary(connection, { today }) {
-  const range = { startDate: addDays(today, 1 - WEEK_STRIP_DAY_COUNT), endDate: today };
+  const range = getTrailingDays(WEEK_STRIP_DAY_COUNT, today);
   const entries = await listEntries(connection, range);
   const drafts = await listDrafts(connection, range);
   return {
@@ -55,6 +55,7 @@ export async function loadHomeSummary(connection, { today }) {
 
 /** Loads up to limit days that have an entry or a draft, newest first, following the day after. */
 export async function loadHistoryPage(connection, { today, after, limit }) {
+  // There is no upper bound: after westward travel an entry can be later than today.
   const dates = await listDiaryDates(connection, { beforeDate: after?.date ?? MAX_DATE, limit });
   if (dates.length === 0) return [];
   return listDays(connection, dates, await listModules(connection), today);

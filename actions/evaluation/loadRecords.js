@@ -4,7 +4,7 @@ import { countDosesByMedicine } from '../../db/evaluation';
 import { listFindingsInRange } from '../../db/findings';
 import { listMedicines } from '../../db/medicines';
 import { listOrderedModules } from '../../db/templates';
-import { getPrecedingRange } from '../../lib/evaluation/ranges';
+import { getPrecedingRange } from '../../lib/dateRanges';
 
 /** Reads the records that the evaluation of range needs, which include the preceding range. */
 export async function loadRecords(connection, range) {

@@ -1,3 +1,4 @@
+import { MAX_DATE, MIN_DATE } from '../../constants/dates';
 import { listDoses } from '../../db/doses';
 import { listEntries } from '../../db/entries';
 import { listDrafts } from '../../db/entryDrafts';
@@ -11,7 +12,7 @@ import { serializeCsv } from '../../lib/export/serializeCsv';
 import { describeModule } from '../../lib/modules/describeModule';
 import { getCurrentTimestamp, getToday } from '../../lib/timestamps';
 
-const ALL_DATES = { startDate: '0000-01-01', endDate: '9999-12-31' };
+const ALL_DATES = { startDate: MIN_DATE, endDate: MAX_DATE };
 
 async function loadDiary(connection) {
   return {

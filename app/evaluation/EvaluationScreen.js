@@ -14,7 +14,7 @@ import { useFormatter } from '../../context/FormatterContext';
 import { getLastVisitDate } from '../../db/evaluation';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
-import { findRangeError, formatRange, getTrailingDays } from '../../lib/evaluation/ranges';
+import { findRangeError, formatRange, getTrailingDays } from '../../lib/dateRanges';
 import { useEvaluation } from './useEvaluation';
 import { useReportExport } from './useReportExport';
 

@@ -20,7 +20,7 @@ import { listOrderedModules } from '../../db/templates';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useInitialQuery } from '../../hooks/useQuery';
-import { formatRange } from '../../lib/evaluation/ranges';
+import { formatRange } from '../../lib/dateRanges';
 import { normalizeReportOptions } from '../../lib/report/reportOptions';
 import { useReportExport } from './useReportExport';
 

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
-import { getTrailingMonths } from '../../lib/evaluation/ranges';
+import { getTrailingMonths } from '../../lib/dateRanges';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { DateField } from '../ui/DateTimeField';

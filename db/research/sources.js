@@ -1,5 +1,6 @@
-import { getProfile } from '../profile';
+import { MAX_DATE } from '../../constants/dates';
 import { listModules } from '../modules';
+import { getProfile } from '../profile';
 import { getResearchIdentity } from './identity';
 
 /**
@@ -61,7 +62,7 @@ export function listDatedSources(connection, { after, limit }) {
     connection,
     `WHERE (date, source_id) < (?, ?) AND is_deleted = 0
      ORDER BY date DESC, source_id DESC LIMIT ?`,
-    [after?.date ?? '9999-12-31', after?.sourceId ?? '', limit],
+    [after?.date ?? MAX_DATE, after?.sourceId ?? '', limit],
   );
 }
 

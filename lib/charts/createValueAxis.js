@@ -1,9 +1,10 @@
 import { ticks, tickStep } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
+
+import { MINUTES_PER_HOUR } from '../../constants/dates';
 import { toClockTime } from '../timestamps';
 import { createSegmentPath, roundCoordinate } from './paths';
 
-const MINUTES_PER_HOUR = 60;
 const TICK_COUNT = 3;
 
 /** @typedef {{value: number, text: string}} Tick */

@@ -1,3 +1,4 @@
+import { countRangeDays } from '../dateRanges';
 import { countDaysBetween } from '../dates';
 
 /**
@@ -6,5 +7,5 @@ import { countDaysBetween } from '../dates';
  */
 export function calculateStreak(run, today) {
   if (run === null || countDaysBetween(run.endDate, today) > 1) return 0;
-  return countDaysBetween(run.startDate, run.endDate) + 1;
+  return countRangeDays(run);
 }

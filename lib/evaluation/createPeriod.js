@@ -1,12 +1,12 @@
+import { countRangeDays } from '../dateRanges';
 import { toDayNumber } from '../dates';
 import { getDatePart } from '../timestamps';
-import { countRangeDays } from './ranges';
 
 /**
  * The records of one range, with each date converted once to a day index: the number of days
  * since range.startDate.
  * @typedef {object} Period
- * @property {import('./ranges').DateRange} range
+ * @property {import('../dateRanges').DateRange} range
  * @property {number} dayCount
  * @property {{dayIndex: number, values: object, note: string}[]} days One per saved entry.
  * @property {{dayIndex: number, lastDayIndex: number, finding: object}[]} events One per finding

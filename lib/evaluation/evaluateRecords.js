@@ -1,8 +1,8 @@
+import { getPrecedingRange } from '../dateRanges';
 import { describeModule } from '../modules/describeModule';
 import { createPeriod } from './createPeriod';
 import { isEpisodeModule, listDayStates } from './dayStates';
 import { listLabSeries } from './listLabSeries';
-import { getPrecedingRange } from './ranges';
 import { listEpisodeMonths, summarizeEpisodes } from './summarizeEpisodes';
 import { listCurrentMedicines, listMedicineChanges } from './summarizeMedicines';
 import { summarizeModules } from './summarizeModules';
@@ -11,7 +11,7 @@ const MIN_DAYS_FOR_MONTHLY_BARS = 90;
 
 /**
  * @typedef {object} Records
- * @property {import('./ranges').DateRange} range
+ * @property {import('../dateRanges').DateRange} range
  * @property {object[]} modules Of both scopes, in display order.
  * @property {object[]} entries Of range and of the preceding range, oldest first.
  * @property {object[]} findings Of range and of the preceding range, oldest first.

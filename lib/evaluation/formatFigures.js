@@ -1,10 +1,10 @@
+import { formatRange } from '../dateRanges';
 import { addDays } from '../dates';
 import { formatFindingDuration } from '../findings/formatFindingDuration';
 import { formatLabValue } from '../labs/formatLabValue';
 import { formatDosage } from '../medicines/formatDosage';
 import { formatValue } from '../values/formatValue';
 import { isOutOfRange } from './listLabSeries';
-import { formatRange } from './ranges';
 
 /** @typedef {{t: Function, formatter: object}} Localization */
 

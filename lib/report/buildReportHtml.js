@@ -1,4 +1,4 @@
-import { formatRange } from '../evaluation/ranges';
+import { formatRange } from '../dateRanges';
 import { applyExclusions } from './applyExclusions';
 import { html } from './html';
 import { renderCharts } from './renderCharts';

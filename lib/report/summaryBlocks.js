@@ -1,13 +1,14 @@
 import { max, sum } from 'd3-array';
+
 import { createDayStrip } from '../charts/createDayStrip';
 import { createMonthlyChart } from '../charts/createMonthlyChart';
 import { listStripLegendItems } from '../charts/legend';
+import { formatRange } from '../dateRanges';
 import {
   formatPrecedingPeriod,
   formatRecordedDays,
   listEpisodeFigures,
 } from '../evaluation/formatFigures';
-import { formatRange } from '../evaluation/ranges';
 import { html } from './html';
 import { CONTENT_WIDTH, estimateLineCount, HEADING_HEIGHT, LINE_HEIGHT } from './layout';
 import { renderChart, renderLegend } from './renderChart';

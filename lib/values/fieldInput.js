@@ -1,3 +1,4 @@
+import { MINUTES_PER_HOUR } from '../../constants/dates';
 import { MAX_FRACTION_DIGITS, parseNumber } from './parseNumber';
 
 /**
@@ -6,8 +7,6 @@ import { MAX_FRACTION_DIGITS, parseNumber } from './parseNumber';
  * null and undefined mean unanswered.
  * @typedef {number | boolean | string | string[] | {hours: string, minutes: string} | null} FieldInput
  */
-
-const MINUTES_PER_HOUR = 60;
 
 /** @returns {FieldInput} */
 export function toFieldInput(module, value, formatter) {
@@ -39,7 +38,7 @@ function parseDuration(input, decimalSeparator) {
   return { value: Math.round((hours.value ?? 0) * MINUTES_PER_HOUR + (minutes.value ?? 0)) };
 }
 
-function findRangeError({ min, max }, value, formatBound) {
+function findBoundsError({ min, max }, value, formatBound) {
   const isInRange = value >= (min ?? -Infinity) && value <= (max ?? Infinity);
   if (isInRange) return null;
   if (max === null) return { code: 'belowMin', min: formatBound(min) };
@@ -49,10 +48,10 @@ function findRangeError({ min, max }, value, formatBound) {
 
 function findLimitError(module, value, formatter) {
   if (module.fieldType === 'duration') {
-    return findRangeError(module, value, formatter.formatDuration);
+    return findBoundsError(module, value, formatter.formatDuration);
   }
   if (module.isInteger && !Number.isInteger(value)) return { code: 'notAnInteger' };
-  return findRangeError(module, value, (bound) =>
+  return findBoundsError(module, value, (bound) =>
     formatter.formatNumber(bound, MAX_FRACTION_DIGITS),
   );
 }

@@ -4,7 +4,7 @@ import { createModuleChart } from '../../../lib/charts/createModuleChart';
 import { listRoundValues } from '../../../lib/charts/createValueAxis';
 import { reduceToBuckets } from '../../../lib/charts/reduceToBuckets';
 import { findNearestPointIndex } from '../../../lib/charts/selection';
-import { getTrailingDays } from '../../../lib/evaluation/ranges';
+import { getTrailingDays } from '../../../lib/dateRanges';
 import {
   createEntries,
   createEpisode,

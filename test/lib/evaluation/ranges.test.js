@@ -4,7 +4,7 @@ import {
   getPrecedingRange,
   getTrailingDays,
   getTrailingMonths,
-} from '../../../lib/evaluation/ranges';
+} from '../../../lib/dateRanges';
 import { createLocalization } from '../../support/evaluation';
 
 test('7 days are today and the six days before', () => {

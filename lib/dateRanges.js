@@ -1,4 +1,4 @@
-import { addDays, addMonths, countDaysBetween, isSameYear } from '../dates';
+import { addDays, addMonths, countDaysBetween, isSameYear } from './dates';
 
 /**
  * Two calendar dates, both inclusive.
