@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '../constants/dates';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_SECOND } from '../constants/dates';
 
 // A timestamp is ISO 8601 local time with its UTC offset, such as 2027-01-14T06:40:00+01:00.
 
@@ -71,9 +71,13 @@ export function getTimePart(timestamp) {
   return timestamp.slice(11, 16);
 }
 
+export function countSecondsBetween(startTimestamp, endTimestamp) {
+  return (Date.parse(endTimestamp) - Date.parse(startTimestamp)) / MILLISECONDS_PER_SECOND;
+}
+
 /** Returns the elapsed minutes, with a fraction for the seconds. */
 export function countMinutesBetween(startTimestamp, endTimestamp) {
-  return (Date.parse(endTimestamp) - Date.parse(startTimestamp)) / MILLISECONDS_PER_MINUTE;
+  return countSecondsBetween(startTimestamp, endTimestamp) / 60;
 }
 
 /** @param {{getNow: () => Date, getTimeZone: () => string}} clock */

@@ -1,8 +1,7 @@
 import { MAX_EPISODE_COUNT } from '../../constants/findingLimits';
 import { getFinding, listOngoingEpisodes, upsertFinding } from '../../db/findings';
 import { createFinding } from '../../lib/findings/createFinding';
-import { countSecondsBetween } from '../../lib/findings/findingTimes';
-import { getCurrentTimestamp } from '../../lib/timestamps';
+import { countSecondsBetween, getCurrentTimestamp } from '../../lib/timestamps';
 
 // A write finishes faster than a double tap, so a pending flag alone cannot reject the second tap.
 const DOUBLE_TAP_SECONDS = 2;

@@ -12,13 +12,16 @@ import { listFindingsInRange, listOngoingEpisodes } from '../../db/findings';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
-import { isEpisodeStale, summarizeEpisodes } from '../../lib/episodes/episodeRules';
+import { isEpisodeStale, summarizeTodayEpisodes } from '../../lib/episodes/episodeRules';
 import { getEpisodeName } from '../../lib/modules/conditions';
 import { useEpisodeActions } from './useEpisodeActions';
 
 async function loadEpisodes(connection, today) {
   const findings = await listFindingsInRange(connection, { startDate: today, endDate: today });
-  return { ...summarizeEpisodes(findings, today), ongoing: await listOngoingEpisodes(connection) };
+  return {
+    ...summarizeTodayEpisodes(findings, today),
+    ongoing: await listOngoingEpisodes(connection),
+  };
 }
 
 /** Separate from EpisodeSection, so that the timer runs only while an episode is ongoing. */

@@ -12,9 +12,8 @@ import { removeFinding } from '../../actions/findings/saveFinding';
 import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { countSecondsBetween } from '../../lib/findings/findingTimes';
 import { formatFindingDuration } from '../../lib/findings/formatFindingDuration';
-import { getTimePart } from '../../lib/timestamps';
+import { countSecondsBetween, getTimePart } from '../../lib/timestamps';
 import { hideToast, showToast } from '../../store/toastStore';
 
 /** Returns the handlers of the episode cards. All but onStart receive an episode. */

@@ -9,9 +9,8 @@ import {
   changeEndMode,
   getFormEnd,
 } from '../../lib/findings/findingForm';
-import { countSecondsBetween } from '../../lib/findings/findingTimes';
 import { formatFindingDuration } from '../../lib/findings/formatFindingDuration';
-import { getCurrentTimestamp, getToday } from '../../lib/timestamps';
+import { countSecondsBetween, getCurrentTimestamp, getToday } from '../../lib/timestamps';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../context/FormatterContext';
-import { formatLabRange, formatLabValue } from '../../lib/labs/formatLabValue';
+import { formatLabRange, formatNamedLabValue } from '../../lib/labs/formatLabValue';
 import { getLabFlag } from '../../lib/labs/getLabFlag';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -15,7 +15,7 @@ export function LabValueRow({ labValue, onPress }) {
   const flag = getLabFlag(labValue);
   return (
     <ListRow
-      title={`${labValue.name} ${formatLabValue(labValue, formatter)}`}
+      title={formatNamedLabValue(labValue, formatter)}
       subtitle={range && t('labs.range', { range })}
       trailing={<Icon name="pencil-outline" color="secondaryText" size={20} />}
       aria-expanded={false}

@@ -1,5 +1,6 @@
 import { extent } from 'd3-array';
-import { isOutOfRange } from '../evaluation/listLabSeries';
+
+import { isOutOfRange } from '../labs/getLabFlag';
 import { createChangeMarks, listEpisodeShades } from './annotations';
 import { createDateAxis } from './createDateAxis';
 import { createFrame } from './createFrame';

@@ -25,12 +25,18 @@ export function listRoundValues(min, max, minStep = 0) {
   );
 }
 
+function getMagnitudeUnit(magnitude) {
+  if (magnitude >= 1e6) return { divisor: 1e6, suffix: 'M' };
+  if (magnitude >= 1e5) return { divisor: 1e3, suffix: 'k' };
+  return { divisor: 1, suffix: '' };
+}
+
 /** @returns {Tick[]} */
 export function listNumberTicks(min, max, formatter, minStep) {
   const values = listRoundValues(min, max, minStep);
   // The axis has room for five characters.
   const magnitude = Math.max(...values.map(Math.abs));
-  const [divisor, suffix] = magnitude >= 1e6 ? [1e6, 'M'] : magnitude >= 1e5 ? [1e3, 'k'] : [1, ''];
+  const { divisor, suffix } = getMagnitudeUnit(magnitude);
   return values.map((value) => ({
     value,
     text: `${formatter.formatNumber(value / divisor, 6)}${suffix}`,

@@ -1,6 +1,7 @@
 import { extent } from 'd3-array';
 import { scaleQuantize } from 'd3-scale';
 
+import { SCALE_RANGE } from '../../constants/moduleCatalog';
 import { formatValue } from '../values/formatValue';
 
 export const SHADE_LEVELS = [0, 1, 2, 3];
@@ -45,8 +46,12 @@ export function createCalendarScale(module, monthValues, formatter, t) {
 
   switch (module.fieldType) {
     case 'scale': {
-      const gradient = { lowLabel: `0 ${module.lowLabel}`, highLabel: `10 ${module.highLabel}` };
-      return createGradientScale({ color, domain: [0, 10], gradient, formatText: String });
+      const { min, max } = SCALE_RANGE;
+      const gradient = {
+        lowLabel: `${min} ${module.lowLabel}`,
+        highLabel: `${max} ${module.highLabel}`,
+      };
+      return createGradientScale({ color, domain: [min, max], gradient, formatText: String });
     }
     case 'number':
     case 'duration': {

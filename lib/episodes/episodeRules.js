@@ -1,5 +1,7 @@
-import { countSecondsBetween, splitSeconds } from '../findings/findingTimes';
-import { getDatePart } from '../timestamps';
+import { sum } from 'd3-array';
+
+import { splitSeconds } from '../findings/findingTimes';
+import { countSecondsBetween, getDatePart } from '../timestamps';
 
 const STALE_AFTER_SECONDS = 2 * 24 * 3600;
 
@@ -21,11 +23,11 @@ export function formatStopwatch(secondCount) {
  * @returns {{lastEpisode: object | null, todayCount: number}} lastEpisode is the newest one that
  *   is over, and todayCount sums the counts of those that started today.
  */
-export function summarizeEpisodes(findings, today) {
+export function summarizeTodayEpisodes(findings, today) {
   const episodes = findings.filter((finding) => finding.type === 'episode').reverse();
   const startedToday = episodes.filter((episode) => getDatePart(episode.startAt) === today);
   return {
     lastEpisode: episodes.find((episode) => !episode.isOngoing) ?? null,
-    todayCount: startedToday.reduce((total, episode) => total + episode.episodeCount, 0),
+    todayCount: sum(startedToday, (episode) => episode.episodeCount),
   };
 }

@@ -46,3 +46,10 @@ export function createPeriod({ entries, findings }, range, currentTimestamp) {
 
   return { range, dayCount: countRangeDays(range), days, events };
 }
+
+/** Lists the events of the episodes that start in period. */
+export function listEpisodeEvents(period) {
+  return period.events.filter(
+    ({ dayIndex, finding }) => finding.type === 'episode' && dayIndex >= 0,
+  );
+}

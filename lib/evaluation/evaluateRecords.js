@@ -1,6 +1,6 @@
 import { getPrecedingRange } from '../dateRanges';
 import { describeModule } from '../modules/describeModule';
-import { createPeriod } from './createPeriod';
+import { createPeriod, listEpisodeEvents } from './createPeriod';
 import { isEpisodeModule, listDayStates } from './dayStates';
 import { listLabSeries } from './listLabSeries';
 import { listEpisodeMonths, summarizeEpisodes } from './summarizeEpisodes';
@@ -42,9 +42,10 @@ function getMonthlyEpisodes(period, dayStates, episodes) {
 }
 
 function summarizeEpisodeDetails(period, modules) {
-  const records = period.events
-    .filter(({ dayIndex, finding }) => finding.type === 'episode' && dayIndex >= 0)
-    .map(({ dayIndex, finding }) => ({ dayIndex, values: finding.values }));
+  const records = listEpisodeEvents(period).map(({ dayIndex, finding }) => ({
+    dayIndex,
+    values: finding.values,
+  }));
   const detailModules = modules.filter((module) => module.scope === 'episode');
   return summarizeModules(detailModules, records);
 }

@@ -2,9 +2,9 @@ import { formatRange } from '../dateRanges';
 import { addDays } from '../dates';
 import { formatFindingDuration } from '../findings/formatFindingDuration';
 import { formatLabValue } from '../labs/formatLabValue';
+import { isOutOfRange } from '../labs/getLabFlag';
 import { formatDosage } from '../medicines/formatDosage';
 import { formatValue } from '../values/formatValue';
-import { isOutOfRange } from './listLabSeries';
 
 /** @typedef {{t: Function, formatter: object}} Localization */
 
@@ -94,7 +94,7 @@ export function formatAnswerCount({ module, points }, t) {
 export function listLabeledCounts({ module, counts }, { t, formatter }) {
   return counts.map(({ value, count }) => ({
     value,
-    label: formatValue(module, module.fieldType === 'multichoice' ? [value] : value, formatter, t),
+    label: formatValue(module, value, formatter, t),
     count,
   }));
 }

@@ -1,5 +1,6 @@
 import { groups, sort } from 'd3-array';
-import { getLabFlag } from '../labs/getLabFlag';
+
+import { getLabFlag, isOutOfRange } from '../labs/getLabFlag';
 import { getLabSeriesKey } from '../labs/labCodes';
 import { getDatePart } from '../timestamps';
 
@@ -21,10 +22,6 @@ import { getDatePart } from '../timestamps';
  * @property {LabPoint} latest
  * @property {number} flaggedCount
  */
-
-export function isOutOfRange({ flag }) {
-  return flag === 'above' || flag === 'below';
-}
 
 // Unicode folding dominates the cost of a lab value, and a diary has few distinct spellings.
 function createCachedKeyGetter() {

@@ -1,6 +1,8 @@
 import { max, median, rollup, sum } from 'd3-array';
+
 import { addMonths, countDaysBetween, getMonthStart } from '../dates';
 import { countMinutesBetween, getDatePart } from '../timestamps';
+import { listEpisodeEvents } from './createPeriod';
 import { countDays, listRuns } from './dayStates';
 
 /**
@@ -15,11 +17,8 @@ import { countDays, listRuns } from './dayStates';
  * @property {{module: object, total: number | null}[]} tallies One per daily episode tally.
  */
 
-/** Lists the episode findings that start in period. */
 function listStartedEpisodes(period) {
-  return period.events
-    .filter(({ dayIndex, finding }) => finding.type === 'episode' && dayIndex >= 0)
-    .map(({ finding }) => finding);
+  return listEpisodeEvents(period).map(({ finding }) => finding);
 }
 
 function countEpisodes(episodes) {

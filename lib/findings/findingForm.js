@@ -1,7 +1,8 @@
 import { toLabRow } from '../labs/labRow';
+import { countSecondsBetween } from '../timestamps';
 import { isBlankInput, toFieldInputs } from '../values/fieldInput';
 import { createFinding } from './createFinding';
-import { addSeconds, countSecondsBetween, splitSeconds, truncateToMinute } from './findingTimes';
+import { addSeconds, splitSeconds, truncateToMinute } from './findingTimes';
 
 /**
  * A finding while it is edited. It is stored as JSON in a draft.

@@ -1,6 +1,6 @@
+import { MILLISECONDS_PER_SECOND } from '../../constants/dates';
 import { createTimestamp, getDatePart, getTimePart, toTimestamp } from '../timestamps';
 
-const MILLISECONDS_PER_SECOND = 1000;
 const SECONDS_INDEX = 17;
 const OFFSET_INDEX = 19;
 
@@ -10,10 +10,6 @@ function isInTimeZone(timestamp, timeZone) {
 
 export function truncateToMinute(timestamp) {
   return `${timestamp.slice(0, SECONDS_INDEX)}00${timestamp.slice(OFFSET_INDEX)}`;
-}
-
-export function countSecondsBetween(startTimestamp, endTimestamp) {
-  return (Date.parse(endTimestamp) - Date.parse(startTimestamp)) / MILLISECONDS_PER_SECOND;
 }
 
 /** Adds elapsed seconds. A timestamp from another time zone than timeZone keeps its offset. */

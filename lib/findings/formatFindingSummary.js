@@ -1,4 +1,4 @@
-import { countSecondsBetween } from './findingTimes';
+import { countSecondsBetween } from '../timestamps';
 import { formatFindingDuration } from './formatFindingDuration';
 
 /** Formats the line under a finding's title: "12 Jan, 06:40 · lasted 14 h · 2 photos". */

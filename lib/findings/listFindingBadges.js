@@ -1,19 +1,19 @@
 import { LAB_FLAG_STYLES } from '../../constants/labFlags';
-import { formatLabValue } from '../labs/formatLabValue';
-import { getLabFlag } from '../labs/getLabFlag';
+import { formatNamedLabValue } from '../labs/formatLabValue';
+import { getLabFlag, isOutOfRange } from '../labs/getLabFlag';
 
 const MAX_LAB_BADGE_COUNT = 2;
 
 /** Shows the out-of-range values, or the first values if there is none, and counts the rest. */
 function listLabBadges(labValues, formatter, t) {
   const flaggedValues = labValues.filter((labValue) =>
-    ['above', 'below'].includes(getLabFlag(labValue)),
+    isOutOfRange({ flag: getLabFlag(labValue) }),
   );
   const hasFlags = flaggedValues.length > 0;
   const candidates = hasFlags ? flaggedValues : labValues;
 
   const badges = candidates.slice(0, MAX_LAB_BADGE_COUNT).map((labValue) => {
-    const label = `${labValue.name} ${formatLabValue(labValue, formatter)}`;
+    const label = formatNamedLabValue(labValue, formatter);
     const flag = getLabFlag(labValue);
     return hasFlags
       ? { ...LAB_FLAG_STYLES[flag], label: `${label} · ${t(`labs.flags.${flag}`)}` }

@@ -1,10 +1,10 @@
 import { MAX_EPISODE_COUNT, MAX_TITLE_LENGTH } from '../../constants/findingLimits';
 import { isBlankLabRow, parseLabRow } from '../labs/labRow';
+import { countSecondsBetween } from '../timestamps';
 import { parseFieldInputs } from '../values/fieldInput';
 import { toFormError } from '../values/toFormError';
 import { createFinding } from './createFinding';
 import { getFormEnd } from './findingForm';
-import { countSecondsBetween } from './findingTimes';
 
 /** @typedef {import('../values/toFormError').FormError} FormError */
 

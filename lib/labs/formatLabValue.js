@@ -19,3 +19,8 @@ export function formatLabRange({ refLow, refHigh }, formatter) {
   if (refHigh === null) return `≥${formatLabNumber(refLow, formatter)}`;
   return `${formatLabNumber(refLow, formatter)}–${formatLabNumber(refHigh, formatter)}`;
 }
+
+/** Formats the name with the value: "CRP <0.5 mg/L". */
+export function formatNamedLabValue(labValue, formatter) {
+  return `${labValue.name} ${formatLabValue(labValue, formatter)}`;
+}

@@ -21,3 +21,7 @@ export function getLabFlag({ comparator, value, refLow, refHigh }) {
   if (value < low) return 'below';
   return value > high ? 'above' : 'inside';
 }
+
+export function isOutOfRange({ flag }) {
+  return flag === 'above' || flag === 'below';
+}

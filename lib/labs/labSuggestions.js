@@ -1,3 +1,5 @@
+import { groups } from 'd3-array';
+
 import { ANALYTES_BY_CONDITION, LAB_ANALYTES, LAB_UNITS } from '../../constants/labCatalog';
 import { foldText } from '../foldText';
 import { getLabNameKey, getLabSeriesKey } from './labCodes';
@@ -15,12 +17,7 @@ const COMMON_UNITS = ['mg_l', 'mg_dl', 'g_l', 'mmol_l', 'umol_l', 'u_l', 'percen
  */
 
 function keepFirstByKey(items, getKey) {
-  const itemsByKey = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
-  }
-  return [...itemsByKey.values()];
+  return groups(items, getKey).map(([, [firstItem]]) => firstItem);
 }
 
 function listCatalogSeries(analyteCodes, language, isRelevant) {

@@ -1,11 +1,10 @@
 import { groups } from 'd3-array';
+
 import { formatFlaggedLabValue } from '../evaluation/formatFigures';
-import { isOutOfRange } from '../evaluation/listLabSeries';
-import { countSecondsBetween } from '../findings/findingTimes';
 import { formatFindingDuration } from '../findings/formatFindingDuration';
 import { formatLabRange } from '../labs/formatLabValue';
-import { getLabFlag } from '../labs/getLabFlag';
-import { getDatePart, getTimePart } from '../timestamps';
+import { getLabFlag, isOutOfRange } from '../labs/getLabFlag';
+import { countSecondsBetween, getDatePart, getTimePart } from '../timestamps';
 import { formatValue } from '../values/formatValue';
 import { html } from './html';
 import { renderTable } from './table';

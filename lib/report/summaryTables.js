@@ -5,8 +5,8 @@ import {
   formatMedicineChange,
   formatStatistics,
 } from '../evaluation/formatFigures';
-import { isOutOfRange } from '../evaluation/listLabSeries';
 import { formatLabRange, formatLabValue } from '../labs/formatLabValue';
+import { isOutOfRange } from '../labs/getLabFlag';
 import { formatDosage } from '../medicines/formatDosage';
 import { renderChart } from './renderChart';
 

@@ -1,5 +1,5 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 /**
  * What secure storage holds, as one item so that each change is atomic.
@@ -14,7 +14,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 export const EMPTY_CREDENTIALS = { participantId: null, pendingWithdrawalIds: [] };
 
 export function hashParticipantId(participantId) {
-  return bytesToHex(sha256(Uint8Array.from(participantId, (character) => character.charCodeAt(0))));
+  return bytesToHex(sha256(utf8ToBytes(participantId)));
 }
 
 /** The participant ID authorizes deletion, so screens show only the start of its hash. */

@@ -18,9 +18,8 @@ export function formatValue(module, value, formatter, t) {
     case 'boolean':
       return t(value ? 'common.yes' : 'common.no');
     case 'choice':
-      return listOptionLabels(module, [value]).join(', ');
     case 'multichoice':
-      return listOptionLabels(module, value).join(', ');
+      return listOptionLabels(module, [value].flat()).join(', ');
     case 'duration':
       return formatter.formatDuration(value);
     case 'time':

@@ -1,7 +1,7 @@
 import {
   formatStopwatch,
   isEpisodeStale,
-  summarizeEpisodes,
+  summarizeTodayEpisodes,
 } from '../../../lib/episodes/episodeRules';
 import { createFinding } from '../../../lib/findings/createFinding';
 
@@ -29,7 +29,7 @@ test.each([
   },
 );
 
-test('summarizeEpisodes sums the counts of the episodes that started today', () => {
+test('summarizeTodayEpisodes sums the counts of the episodes that started today', () => {
   const findings = [
     createEpisode('overnight', '2027-01-13T23:50:00+01:00'),
     createEpisode('cluster', '2027-01-14T06:00:00+01:00', { episodeCount: 3 }),
@@ -37,7 +37,7 @@ test('summarizeEpisodes sums the counts of the episodes that started today', () 
     createEpisode('visit', '2027-01-14T08:00:00+01:00', { type: 'visit' }),
   ];
 
-  expect(summarizeEpisodes(findings, '2027-01-14')).toMatchObject({
+  expect(summarizeTodayEpisodes(findings, '2027-01-14')).toMatchObject({
     todayCount: 4,
     lastEpisode: { id: 'single' },
   });
