@@ -84,7 +84,7 @@ export async function readTables({ database }) {
   return tables;
 }
 
-export const EMPTY_MANIFEST = {
+const EMPTY_MANIFEST = {
   createdAt: '2026-12-01T09:00:00+01:00',
   appVersion: '1.0.0',
   participantId: null,

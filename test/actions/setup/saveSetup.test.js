@@ -20,7 +20,7 @@ const WATER = { label: 'Water', fieldType: 'number', unit: 'ml' };
 
 let services;
 
-const loadSetup = (scope = 'daily') =>
+const loadStoredSetup = (scope = 'daily') =>
   services.database.read((connection) => loadSetup(connection, { scope, regionCode: 'GB' }));
 const changeModule = (setup, key, changes) =>
   updateModule(setup, { ...findModule(setup, key), ...changes });
@@ -36,7 +36,7 @@ beforeEach(async () => {
 
 describe('template versions', () => {
   test('saving without a change adds none', async () => {
-    await saveSetup(services, await loadSetup());
+    await saveSetup(services, await loadStoredSetup());
 
     expect((await readTemplate(services)).version).toBe(1);
   });
@@ -46,7 +46,7 @@ describe('template versions', () => {
     ['a module switched off', (setup) => deactivateModule(setup, 'fatigue')],
     ['a new range', (setup) => changeModule(setup, 'custom_1', { max: 5000 })],
   ])('%s adds one', async (_description, changeSetup) => {
-    await saveSetup(services, changeSetup(await loadSetup()));
+    await saveSetup(services, changeSetup(await loadStoredSetup()));
 
     expect((await readTemplate(services)).version).toBe(2);
   });
@@ -54,14 +54,14 @@ describe('template versions', () => {
   test('an earlier version keeps a module that is now archived', async () => {
     const { id } = await readTemplate(services);
 
-    await saveSetup(services, deactivateModule(await loadSetup(), 'fatigue'));
+    await saveSetup(services, deactivateModule(await loadStoredSetup(), 'fatigue'));
 
     const { modules } = await services.database.read((connection) => getTemplate(connection, id));
     expect(modules[1]).toMatchObject({ key: 'fatigue', isArchived: true });
   });
 
   test('the daily template cannot be empty', async () => {
-    const setup = { ...(await loadSetup()), activeKeys: [] };
+    const setup = { ...(await loadStoredSetup()), activeKeys: [] };
 
     await expect(saveSetup(services, setup)).rejects.toThrow('activeKeys must not be empty');
   });
@@ -69,7 +69,7 @@ describe('template versions', () => {
 
 describe('custom keys', () => {
   test('follow the order of creation, not the label', async () => {
-    const setup = addCustomModule(await loadSetup(), { ...WATER, label: 'Weight' });
+    const setup = addCustomModule(await loadStoredSetup(), { ...WATER, label: 'Weight' });
 
     await saveSetup(services, addCustomModule(setup, { ...WATER, label: 'Pain' }));
 
@@ -80,8 +80,8 @@ describe('custom keys', () => {
   });
 
   test('stay distinct when both scopes are edited at once', async () => {
-    const dailySetup = addCustomModule(await loadSetup(), WATER);
-    await saveSetup(services, addCustomModule(await loadSetup('episode'), WATER));
+    const dailySetup = addCustomModule(await loadStoredSetup(), WATER);
+    await saveSetup(services, addCustomModule(await loadStoredSetup('episode'), WATER));
 
     await saveSetup(services, dailySetup);
 
@@ -91,7 +91,7 @@ describe('custom keys', () => {
   test('are stored as archived for a new module that is switched off', async () => {
     await saveSetup(
       services,
-      deactivateModule(addCustomModule(await loadSetup(), WATER), 'custom_2'),
+      deactivateModule(addCustomModule(await loadStoredSetup(), WATER), 'custom_2'),
     );
 
     expect(await readModule('custom_2')).toMatchObject({ isArchived: true });
@@ -100,7 +100,7 @@ describe('custom keys', () => {
 
 describe('a module that gets its first value while the setup is open', () => {
   test('is replaced instead of changing its unit', async () => {
-    const setup = changeModule(await loadSetup(), 'custom_1', { unit: 'l' });
+    const setup = changeModule(await loadStoredSetup(), 'custom_1', { unit: 'l' });
     await storeEntry(services, '2027-01-14', { custom_1: 1500 });
 
     await saveSetup(services, setup);
@@ -110,7 +110,7 @@ describe('a module that gets its first value while the setup is open', () => {
   });
 
   test('is archived instead of deleted', async () => {
-    const setup = removeModule(await loadSetup(), 'custom_1');
+    const setup = removeModule(await loadStoredSetup(), 'custom_1');
     await storeEntry(services, '2027-01-14', { custom_1: 1500 });
 
     await saveSetup(services, setup);
@@ -120,7 +120,7 @@ describe('a module that gets its first value while the setup is open', () => {
 });
 
 test('an unused custom module can be deleted', async () => {
-  await saveSetup(services, removeModule(await loadSetup(), 'custom_1'));
+  await saveSetup(services, removeModule(await loadStoredSetup(), 'custom_1'));
 
   expect(await readModule('custom_1')).toBeUndefined();
 });
@@ -143,7 +143,7 @@ describe('a module counts as used', () => {
   });
 
   test('when a finding holds a value for it', async () => {
-    await saveSetup(services, addCustomModule(await loadSetup('episode'), WATER));
+    await saveSetup(services, addCustomModule(await loadStoredSetup('episode'), WATER));
 
     await storeFinding(services, { values: { custom_2: 200 } });
 

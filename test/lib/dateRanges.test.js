@@ -4,8 +4,8 @@ import {
   getPrecedingRange,
   getTrailingDays,
   getTrailingMonths,
-} from '../../../lib/dateRanges';
-import { createLocalization } from '../../support/evaluation';
+} from '../../lib/dateRanges';
+import { createLocalization } from '../support/evaluation';
 
 test('7 days are today and the six days before', () => {
   expect(getTrailingDays(7, '2027-01-14')).toEqual({
