@@ -1,10 +1,11 @@
+import { hasOptions } from '../modules/definitions';
 import { listOptionLabels } from '../values/formatValue';
 
 export const LIST_SEPARATOR = ' | ';
 
 function toValueCell(module, value) {
   if (value === undefined) return null;
-  if (module.options.length === 0) return value;
+  if (!hasOptions(module.fieldType)) return value;
   return listOptionLabels(module, [value].flat()).join(LIST_SEPARATOR);
 }
 

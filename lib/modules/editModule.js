@@ -1,4 +1,4 @@
-import { hasDifferentMeasure } from './definitions';
+import { hasDifferentMeasure, hasOptions } from './definitions';
 import { getModuleLabel } from './describeModule';
 import { listRenamedOptions, mergeOptions } from './mergeOptions';
 import {
@@ -65,7 +65,7 @@ export function editModule(setup, original, values, t, decisions = {}) {
     ...values,
     label: resolveLabel(target, values.label, t),
     unit: target.isCustom ? values.unit : target.unit,
-    options: mergeOptions(target.options, editedOptions, t),
+    options: hasOptions(values.fieldType) ? mergeOptions(target.options, editedOptions, t) : [],
   };
   return activateModule(updateModule(setup, editedModule), target.key, original.key);
 }

@@ -50,6 +50,15 @@ describe('editModule', () => {
     },
   );
 
+  test('drops the options of an unused choice that becomes a scale', () => {
+    const options = ['Low', 'High'].map((label) => ({ code: null, label }));
+    const setup = applyEdit(buildSetup(['custom_1']), 'custom_1', { fieldType: 'choice', options });
+
+    const nextSetup = applyEdit(setup, 'custom_1', { fieldType: 'scale', options: [] });
+
+    expect(findModule(nextSetup, 'custom_1').options).toEqual([]);
+  });
+
   test('keeps the key when the range of a used module changes', () => {
     const setup = applyEdit(buildSetup(['weight_kg'], ['weight_kg']), 'weight_kg', { max: 90 });
 
