@@ -40,14 +40,18 @@ export function upsertModule(connection, module) {
   );
 }
 
-/** Lists the keys of the modules for which an entry, a draft or a finding holds a value. */
+/**
+ * Lists the keys of the modules for which an entry, a finding or a draft of either holds a value.
+ * The finding editor stays open under Module setup and still shows a field that was cleared.
+ */
 export async function listUsedModuleKeys(connection) {
   const rows = await connection.getAllAsync(
     `SELECT key FROM modules
      WHERE EXISTS (SELECT 1 FROM entry_values WHERE module_id = modules.id)
        OR EXISTS (SELECT 1 FROM finding_values WHERE module_id = modules.id)
        OR id IN (SELECT input.key FROM entry_drafts, json_each(inputs) AS input
-                 WHERE input.type <> 'null')`,
+                 WHERE input.type <> 'null')
+       OR id IN (SELECT input.key FROM finding_drafts, json_each(form, '$.inputs') AS input)`,
   );
   return rows.map((row) => row.key);
 }
