@@ -1,5 +1,6 @@
 /**
- * The unsaved state of one date's editor. inputs is keyed by module ID.
+ * The unsaved state of one date's editor. inputs is keyed by module ID, and holds typed numbers as
+ * in a locale with a decimal point: see convertDraftInputs.
  * @typedef {object} Draft
  * @property {string} date
  * @property {string} templateVersionId

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { discardDraft, saveDraft } from '../../../actions/diary/changeEntry';
 import { useFormatter } from '../../../context/FormatterContext';
 import { useServices } from '../../../context/ServicesContext';
+import { convertDraftInputs } from '../../../lib/diary/convertDraftInputs';
 import { hasUnsavedChanges, omitBlankInputs } from '../../../lib/diary/entryForm';
 import { describeModule } from '../../../lib/modules/describeModule';
 import { toFieldInputs } from '../../../lib/values/fieldInput';
@@ -28,17 +29,19 @@ export function useEntryFormStore(record, onDraftWrite) {
     createEntryFormStore({
       templateVersionId: record.templateVersionId,
       modules: modules.map((module) => describeModule(module, t)),
-      inputs: (draft ?? savedForm).inputs,
+      inputs: draft ? convertDraftInputs(modules, draft.inputs, formatter) : savedForm.inputs,
       note: (draft ?? savedForm).note,
       hasDraft: draft !== null,
     }),
   );
 
-  const writeDraft = useEffectEvent(async ({ templateVersionId, inputs, note }) => {
-    const hasDraft = hasUnsavedChanges({ inputs, note }, savedForm);
+  const writeDraft = useEffectEvent(async (state) => {
+    const { templateVersionId, note } = state;
+    const hasDraft = hasUnsavedChanges(state, savedForm);
+    const inputs = convertDraftInputs(state.modules, omitBlankInputs(state.inputs), formatter);
     try {
       await (hasDraft
-        ? saveDraft(services, { date, templateVersionId, inputs: omitBlankInputs(inputs), note })
+        ? saveDraft(services, { date, templateVersionId, inputs, note })
         : discardDraft(services, date));
       store.setState({ hasDraft });
       onDraftWrite(false);
