@@ -1,4 +1,5 @@
-import { createTimestamp, getDatePart, getTimePart } from '../timestamps';
+import { changeTimestamp } from '../findings/findingTimes';
+import { getDatePart, getTimePart } from '../timestamps';
 import { findDosageOnDate, isMedicineStopped } from './dosages';
 import { parseAmount } from './parseAmount';
 
@@ -48,16 +49,13 @@ export function createDoseForm({ medicineId, amount, unit, takenAt, lotNumber = 
 
 /**
  * @param {DoseForm} form
- * @param {object} context initialTakenAt is kept, with its UTC offset, unless its date or time was
- *   edited.
+ * @param {object} context An initialTakenAt from another time zone keeps its UTC offset.
  * @returns {{errors: Record<string, {key: string}>} | {fields: object}}
  */
 export function parseDoseForm(form, { initialTakenAt, now, timeZone, decimalSeparator }) {
   const amount = parseAmount(form.amount, decimalSeparator);
   const unit = form.unit.trim();
-  const takenAt = initialTakenAt.startsWith(`${form.date}T${form.time}`)
-    ? initialTakenAt
-    : createTimestamp(form.date, form.time, timeZone);
+  const takenAt = changeTimestamp(initialTakenAt, { date: form.date, time: form.time }, timeZone);
 
   const errors = {};
   if (amount.error) errors.amount = amount.error;

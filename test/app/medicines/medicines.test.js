@@ -78,6 +78,19 @@ test('one tap records a dose as taken now', async () => {
   ]);
 });
 
+test.each([
+  ['10:00:00.300', 1],
+  ['10:00:02', 2],
+])('a second tap on "Taken now" at %s leaves %i doses', async (time, expectedCount) => {
+  const { database, clock } = await openMedicines(NAPROXEN);
+  await pressButton('Taken now: Naproxen 500 mg');
+
+  clock.setNow(`2027-01-14T${time}+01:00`);
+  await pressButton('Taken now: Naproxen 500 mg');
+
+  expect(await database.read(listDoses)).toHaveLength(expectedCount);
+});
+
 test('Undo removes the dose', async () => {
   const { database } = await openMedicines(NAPROXEN);
 
