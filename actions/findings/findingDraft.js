@@ -1,5 +1,6 @@
 import { MAX_PHOTO_COUNT } from '../../constants/findingLimits';
 import { deleteFindingDraft, getFindingDraft, upsertFindingDraft } from '../../db/findingDrafts';
+import { getFinding } from '../../db/findings';
 import { sweepPhotos } from './sweepPhotos';
 
 export function saveFindingDraft({ database }, form) {
@@ -31,8 +32,23 @@ export async function attachPhotos(services, form, uris) {
   return attachments;
 }
 
-/** Adds the photos that Android delivered after it ended the process to the draft. */
-export async function attachPendingPhotos(services) {
+/** A saved photo stays even without its file, as it does in an editor that was not interrupted. */
+async function omitUnimportedPhotos({ database, files }, form) {
+  const savedFinding = await database.read((connection) => getFinding(connection, form.id));
+  const savedNames = savedFinding?.attachments.map(({ fileName }) => fileName) ?? [];
+  const keptNames = new Set([...savedNames, ...(await files.list('photos'))]);
+  const attachments = form.attachments.filter(({ fileName }) => keptNames.has(fileName));
+  return { ...form, attachments };
+}
+
+/**
+ * Updates the draft that an ended process left: removes the photos whose import did not finish,
+ * and adds those that Android delivered afterwards.
+ */
+export async function recoverFindingDraft(services) {
   const draft = await services.database.read(getFindingDraft);
-  if (draft) await attachPhotos(services, draft, await services.photoPicker.getPendingPhotos());
+  if (!draft) return;
+  const form = await omitUnimportedPhotos(services, draft);
+  if (form.attachments.length < draft.attachments.length) await saveFindingDraft(services, form);
+  await attachPhotos(services, form, await services.photoPicker.getPendingPhotos());
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { attachPendingPhotos, discardFindingDraft } from '../../actions/findings/findingDraft';
+import { recoverFindingDraft, discardFindingDraft } from '../../actions/findings/findingDraft';
 import { sweepPhotos } from '../../actions/findings/sweepPhotos';
 import { useServices } from '../../context/ServicesContext';
 import { getFindingDraft } from '../../db/findingDrafts';
@@ -14,7 +14,7 @@ import { useAction } from '../../hooks/useAction';
 export function FindingRecovery() {
   const navigation = useNavigation();
   const services = useServices();
-  const [recoverPhotos] = useAction(() => attachPendingPhotos(services), 'findings.photos.failed');
+  const [recoverPhotos] = useAction(() => recoverFindingDraft(services), 'findings.photos.failed');
 
   const recoverDraft = useEffectEvent(async () => {
     const draft = await services.database.read(getFindingDraft);

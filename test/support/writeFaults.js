@@ -81,3 +81,9 @@ export async function runWithEachWriteFailing({ mode, createServices, runOperati
     if (!wasTriggered()) return outcomes;
   }
 }
+
+/** Returns the distinct outcomes of runWithEachWriteFailing, in order of first occurrence. */
+export async function listDistinctOutcomes(scenario) {
+  const outcomes = await runWithEachWriteFailing(scenario);
+  return [...new Set(outcomes.map((outcome) => JSON.stringify(outcome)))].map(JSON.parse);
+}

@@ -16,7 +16,7 @@ import {
 } from '../../support/backups';
 import { giveConsent } from '../../support/research';
 import { closeAllDatabases } from '../../support/sqlite';
-import { runWithEachWriteFailing } from '../../support/writeFaults';
+import { listDistinctOutcomes } from '../../support/writeFaults';
 
 const CLEAN_STATE = { unreferencedPhotoCount: 0, temporaryFiles: [], isCleanupPending: false };
 const OLD_STATE = {
@@ -85,22 +85,20 @@ async function readStateAfterLaunch(services) {
   };
 }
 
-/** Returns the distinct outcomes, in the order in which they first occur. */
-async function listDistinctOutcomes(mode, runOperation) {
-  const outcomes = await runWithEachWriteFailing({
+function listOutcomes(mode, runOperation) {
+  return listDistinctOutcomes({
     mode,
     createServices: () => createParticipantDiary('old', [[1], [2]]),
     runOperation,
     readState: readStateAfterLaunch,
   });
-  return [...new Set(outcomes.map((outcome) => JSON.stringify(outcome)))].map(JSON.parse);
 }
 
 describe.each(['error', 'crash'])('with one %s at each write', (mode) => {
   test('a restore rejects with the old state or resolves with the new one', async () => {
     const bytes = await createBackupBytes(await createParticipantDiary('new', [[3, 4]]));
 
-    const outcomes = await listDistinctOutcomes(mode, (services) => restoreBytes(services, bytes));
+    const outcomes = await listOutcomes(mode, (services) => restoreBytes(services, bytes));
 
     expect(outcomes).toEqual([
       { isRejected: true, state: OLD_STATE },
@@ -109,7 +107,7 @@ describe.each(['error', 'crash'])('with one %s at each write', (mode) => {
   });
 
   test('deleting all data rejects with the old state or resolves with the new one', async () => {
-    const outcomes = await listDistinctOutcomes(mode, deleteAllData);
+    const outcomes = await listOutcomes(mode, deleteAllData);
 
     expect(outcomes).toEqual([
       { isRejected: true, state: OLD_STATE },
