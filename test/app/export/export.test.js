@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/controls';
 import { exportThroughSettings } from '../../support/csv';
 import { renderApp } from '../../support/renderApp';
 import { createDocumentationDiary } from '../../support/research';
@@ -21,6 +22,18 @@ test('an export opens the share sheet with a dated entries file', async () => {
   expect(services.shareSheet.sharedFiles).toMatchObject([
     { name: 'okapi-entries-2027-01-14.csv', mimeType: 'text/csv' },
   ]);
+});
+
+test.each([
+  ['Share Findings', 'okapi-findings-2027-01-14.csv'],
+  ['Share Lab values', 'okapi-lab-values-2027-01-14.csv'],
+])('"%s" shares %s', async (buttonName, expectedName) => {
+  const { services } = await renderApp({ services: await createDocumentationDiary() });
+  await exportThroughSettings();
+
+  await pressButton(buttonName);
+
+  expect(services.shareSheet.sharedFiles.at(-1).name).toBe(expectedName);
 });
 
 test('an export shows its time', async () => {

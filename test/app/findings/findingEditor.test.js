@@ -47,6 +47,15 @@ test('an end before the start is refused until it is corrected', async () => {
   expect(screen.queryByText('The end is before the start.')).toBeNull();
 });
 
+test('the description stops at 2,000 characters and shows a counter', async () => {
+  await openNewFinding(await createFindingsDiary());
+
+  await enterText('Description', 'a'.repeat(2000));
+
+  expect(screen.getByLabelText('Description')).toHaveProp('maxLength', 2000);
+  expect(screen.getByText('2000 of 2000')).toBeVisible();
+});
+
 test('a visit can be saved for a future date', async () => {
   const services = await openNewVisit();
 
