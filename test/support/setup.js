@@ -20,6 +20,14 @@ jest.mock('react-native/Libraries/Components/Switch/Switch', () => {
 
 jest.mock('zustand', () => ({ ...jest.requireActual('zustand'), create: mockCreateStore }));
 
+// These library components set state from their own timers, which no test can wrap in act.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isActWarning = String(message).includes('not wrapped in act');
+  if (!isActWarning || !TIMER_DRIVEN_COMPONENTS.includes(values[0])) logError(message, ...values);
+};
+
 // FAST_CHECK_SEED explores other inputs; a failure prints the seed that reproduces it.
 fc.configureGlobal({ seed: Number(process.env.FAST_CHECK_SEED ?? 20270114), numRuns: 100 });
 
