@@ -26,7 +26,8 @@ function getZoneFormat(timeZone) {
 function getOffsetMinutes(epochMilliseconds, timeZone) {
   const text = getZoneFormat(timeZone).format(epochMilliseconds);
   const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
-  const localMinutes = Date.UTC(year, month - 1, day, hour, minute) / MILLISECONDS_PER_MINUTE;
+  // For h23, Hermes on Android requests the 1-24 hour field, in which midnight can be 24.
+  const localMinutes = Date.UTC(year, month - 1, day, hour % 24, minute) / MILLISECONDS_PER_MINUTE;
   return localMinutes - Math.floor(epochMilliseconds / MILLISECONDS_PER_MINUTE);
 }
 

@@ -31,7 +31,12 @@ function RootStack({ initialRouteName }) {
     <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         initialRouteName={initialRouteName}
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          // From iOS 26, any rightward drag goes back by default, also on a slider or a photo.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(STACK_SCREENS).map(([name, component]) => (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { Icon } from '../ui/Icon';
@@ -8,6 +8,12 @@ import { Touchable } from '../ui/Touchable';
 
 // Four labels share 320 pt. iOS shows a larger label on a long press.
 const LABEL_MAX_FONT_SCALE = 1.15;
+
+// VoiceOver ignores the roles tab and tablist, and Android throws on tabbar.
+const BAR_ROLE_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 const TAB_ICONS = {
   Diary: { selected: 'book-open-variant', unselected: 'book-open-variant-outline' },
@@ -28,7 +34,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
       style={[
         styles.bar,
         {

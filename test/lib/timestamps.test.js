@@ -11,6 +11,16 @@ test.each([
   expect(toTimestamp(new Date('2027-01-14T23:30:15Z'), timeZone)).toBe(expectedTimestamp);
 });
 
+test('toTimestamp keeps the date when Intl formats the first hour of a day as 24', () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'format', 'get')
+    .mockReturnValueOnce(() => '1/15/2027, 24:30');
+
+  const timestamp = toTimestamp(new Date('2027-01-14T23:30:15Z'), 'Europe/Berlin');
+
+  expect(timestamp).toBe('2027-01-15T00:30:15+01:00');
+});
+
 test('createTimestamp uses the new offset after a DST change', () => {
   expect(createTimestamp('2027-03-28', '20:00', 'Europe/Berlin')).toBe('2027-03-28T20:00:00+02:00');
 });
