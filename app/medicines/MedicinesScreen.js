@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Footer } from '../../components/layout/Footer';
+import { ListContent } from '../../components/layout/ListContent';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -79,7 +80,7 @@ export function MedicinesScreen({ navigation }) {
             <NoMedicines onAdd={addMedicine} />
           ) : (
             <>
-              <FlatList
+              <ListContent
                 data={doses.data}
                 renderItem={({ item }) => <DoseRow dose={item} onPress={openDose} />}
                 onEndReached={doses.loadMore}
@@ -99,6 +100,6 @@ export function MedicinesScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: CARD_GAP, padding: PAGE_PADDING, paddingTop: 4 },
+  list: { gap: CARD_GAP, paddingBottom: PAGE_PADDING },
   overview: { gap: CARD_GAP },
 });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { getSharedProfile, listSharedRecords } from '../../actions/research/sharedData';
+import { ListContent } from '../../components/layout/ListContent';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -13,7 +13,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Text } from '../../components/ui/Text';
-import { CARD_GAP, PAGE_PADDING } from '../../constants/theme';
+import { CARD_GAP } from '../../constants/theme';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';
 
@@ -41,13 +41,12 @@ function SharedDataHeader({ profile, isRaw, onChangeIsRaw }) {
 
 function SharedRecordList({ profile }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const query = usePagedQuery(listSharedRecords);
   const [isRaw, setIsRaw] = useState(false);
   return (
     <QueryContent query={query}>
       {(items) => (
-        <FlatList
+        <ListContent
           data={items.filter(({ record }) => record?.values)}
           keyExtractor={({ sourceId }) => sourceId}
           renderItem={({ item }) => (
@@ -64,7 +63,7 @@ function SharedRecordList({ profile }) {
               message={t('research.shared.emptyText')}
             />
           }
-          contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + PAGE_PADDING }]}
+          contentContainerStyle={styles.list}
         />
       )}
     </QueryContent>
@@ -92,5 +91,5 @@ export function SharedDataScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: CARD_GAP },
-  list: { gap: CARD_GAP, paddingHorizontal: PAGE_PADDING, paddingTop: 4 },
+  list: { gap: CARD_GAP },
 });

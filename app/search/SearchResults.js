@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
+import { ListContent } from '../../components/layout/ListContent';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { SearchMessage } from '../../components/search/SearchMessage';
 import { SearchResultRow } from '../../components/search/SearchResultRow';
-import { CARD_GAP, PAGE_PADDING } from '../../constants/theme';
+import { CARD_GAP } from '../../constants/theme';
 import { searchRecords } from '../../db/search';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 
 export function SearchResults({ searchText, terms, scope, onSearchAll }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const query = usePagedQuery(searchRecords, { terms, scope });
 
   const openResult = useCallback(
@@ -28,7 +27,7 @@ export function SearchResults({ searchText, terms, scope, onSearchAll }) {
   // The previous results stay while a keystroke's query runs, so the list does not flicker.
   if (query.latestData?.length > 0) {
     return (
-      <FlatList
+      <ListContent
         // A new query starts at the top.
         key={`${scope} ${terms}`}
         data={query.latestData}
@@ -39,7 +38,7 @@ export function SearchResults({ searchText, terms, scope, onSearchAll }) {
         onEndReached={query.loadMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + PAGE_PADDING }]}
+        contentContainerStyle={styles.list}
       />
     );
   }
@@ -60,5 +59,5 @@ export function SearchResults({ searchText, terms, scope, onSearchAll }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: CARD_GAP, paddingHorizontal: PAGE_PADDING, paddingTop: 4 },
+  list: { gap: CARD_GAP },
 });

@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, PAGE_PADDING } from '../../constants/theme';
+import { CARD_GAP, PAGE_PADDING } from '../../constants/theme';
 import { listScreenItems } from '../../lib/evaluation/listScreenItems';
+import { ListContent } from '../layout/ListContent';
 import { EvaluationItem } from './EvaluationItem';
 
 // On each side: the page's padding, and a card's padding and border.
@@ -19,7 +20,8 @@ export function EvaluationList({ evaluation, header, placeholder, onOpenFinding 
   }
 
   return (
-    <FlatList
+    <ListContent
+      hasFloatingButton
       testID="evaluation-list"
       data={items}
       renderItem={({ item }) => (
@@ -44,11 +46,6 @@ export function EvaluationList({ evaluation, header, placeholder, onOpenFinding 
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: PAGE_PADDING,
-    paddingTop: 4,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
-  },
+  content: { flexGrow: 1 },
   item: { paddingTop: CARD_GAP },
 });

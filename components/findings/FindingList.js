@@ -1,7 +1,8 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, PAGE_PADDING } from '../../constants/theme';
+import { CARD_GAP } from '../../constants/theme';
 import { getDatePart } from '../../lib/timestamps';
+import { ListContent } from '../layout/ListContent';
 import { MonthTitle } from '../ui/MonthTitle';
 import { FindingRow } from './FindingRow';
 
@@ -19,21 +20,16 @@ export function FindingList({ findings, today, onOpen, onEndReached }) {
   }
 
   return (
-    <FlatList
+    <ListContent
+      hasFloatingButton
       testID="finding-list"
       data={findings}
       renderItem={renderFinding}
       onEndReached={onEndReached}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    paddingHorizontal: PAGE_PADDING,
-    paddingTop: 4,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
-  },
   item: { gap: 8, marginBottom: CARD_GAP },
 });

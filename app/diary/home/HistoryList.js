@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HistoryRow } from '../../../components/diary/HistoryRow';
+import { ListContent } from '../../../components/layout/ListContent';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ErrorState } from '../../../components/ui/ErrorState';
 import { LoadingState } from '../../../components/ui/LoadingState';
 import { MonthTitle } from '../../../components/ui/MonthTitle';
-import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, PAGE_PADDING } from '../../../constants/theme';
+import { CARD_GAP } from '../../../constants/theme';
 import { describeModule } from '../../../lib/modules/describeModule';
 
 function HistoryPlaceholder({ query }) {
@@ -37,7 +38,8 @@ export function HistoryList({ query, modules, today, onOpenDate, children }) {
   }
 
   return (
-    <FlatList
+    <ListContent
+      hasFloatingButton
       testID="history"
       data={days}
       keyExtractor={(day) => day.date}
@@ -52,12 +54,7 @@ export function HistoryList({ query, modules, today, onOpenDate, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: PAGE_PADDING,
-    paddingTop: 4,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
-  },
+  content: { flexGrow: 1 },
   header: { gap: CARD_GAP },
   item: { gap: 8, paddingTop: CARD_GAP },
 });
