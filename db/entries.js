@@ -13,21 +13,14 @@ import { foldText } from '../lib/foldText';
  */
 
 const SELECT_ENTRIES = `
-  SELECT id, date, template_version_id, note, created_at, updated_at,
+  SELECT id, date, template_version_id AS templateVersionId, note,
+    created_at AS createdAt, updated_at AS updatedAt,
     (SELECT json_group_object(module_id, json(value))
-     FROM entry_values WHERE entry_id = entries.id) AS values_json
+     FROM entry_values WHERE entry_id = entries.id) AS "values"
   FROM entries`;
 
 function toEntry(row) {
-  return {
-    id: row.id,
-    date: row.date,
-    templateVersionId: row.template_version_id,
-    note: row.note,
-    values: JSON.parse(row.values_json),
-    createdAt: row.created_at,
-    updatedAt: row.updated_at,
-  };
+  return { ...row, values: JSON.parse(row.values) };
 }
 
 /**
