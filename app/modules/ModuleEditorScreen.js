@@ -13,8 +13,8 @@ import { OptionSettings } from '../../components/modules/OptionSettings';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { TextField } from '../../components/ui/TextField';
+import { MAX_LABEL_LENGTH } from '../../constants/setupLimits';
 import { hasOptions } from '../../lib/modules/definitions';
-import { MAX_LABEL_LENGTH } from '../../lib/modules/moduleForm';
 import { listCatalogUnits } from '../../lib/modules/units';
 import { useModuleEditor } from './useModuleEditor';
 

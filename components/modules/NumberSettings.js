@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_UNIT_LENGTH } from '../../constants/setupLimits';
 import { CARD_GAP } from '../../constants/theme';
-import { MAX_UNIT_LENGTH } from '../../lib/modules/moduleForm';
 import { FieldRow } from '../ui/FieldRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SIGNED_KEYBOARD_TYPE } from '../ui/signedKeyboardType';

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { appendOptionRow, MAX_LABEL_LENGTH } from '../../lib/modules/moduleForm';
+import { MAX_LABEL_LENGTH } from '../../constants/setupLimits';
+import { appendOptionRow } from '../../lib/modules/moduleForm';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
 import { IconButton } from '../ui/IconButton';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_CONDITION_NAME_LENGTH } from '../../constants/setupLimits';
 import { GENERAL_STARTER_SET, STARTER_SETS } from '../../constants/starterSets';
 import { CARD_GAP } from '../../constants/theme';
 import { ChoiceCard } from '../ui/ChoiceCard';
 import { SectionTitle } from '../ui/SectionTitle';
 import { TextField } from '../ui/TextField';
 
-const MAX_NAME_LENGTH = 120;
 const GENERAL_ICONS = { other: 'pencil-outline', undiagnosed: 'help-circle-outline' };
 
 function listSpecificConditions(t) {
@@ -43,7 +43,7 @@ export function ConditionChoice({ conditionCode, typedName, onSelect, onChangeNa
           hint={t('setup.condition.nameHint')}
           value={typedName}
           onChangeText={onChangeName}
-          maxLength={MAX_NAME_LENGTH}
+          maxLength={MAX_CONDITION_NAME_LENGTH}
           autoCorrect={false}
         />
       )}

@@ -6,8 +6,6 @@ import { toFormError } from '../values/toFormError';
 import { hasOptions } from './definitions';
 import { findKeyForUnit } from './units';
 
-export const MAX_LABEL_LENGTH = 60;
-export const MAX_UNIT_LENGTH = 20;
 const MIN_OPTION_COUNT = 2;
 
 /**
