@@ -65,7 +65,7 @@ function RestoreContent() {
         <RestoreReview
           backup={state.backup}
           currentSummary={currentSummary}
-          onRestore={flow.restore}
+          onRestore={flow.restoreDiary}
           onChooseFile={flow.chooseFile}
         />
       )}

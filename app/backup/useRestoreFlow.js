@@ -57,7 +57,7 @@ export function useRestoreFlow() {
   );
   const [resumeResearch] = useAction(() => resumeUploads(services), 'backup.restore.resumeFailed');
 
-  const [restore] = useAction(
+  const [restoreDiary] = useAction(
     ({ shouldResumeResearch }) =>
       runWithProgress(async (onProgress) => {
         await restoreBackup(services, state.backup, onProgress);
@@ -83,7 +83,7 @@ export function useRestoreFlow() {
     chooseFile,
     changePassword,
     submitPassword,
-    restore,
+    restoreDiary,
     cancelTask,
   };
 }

@@ -21,12 +21,12 @@ export function CalendarScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const { calendarModuleId } = useSettings();
-  const updateSettings = useUpdateSettings();
+  const storeSettings = useUpdateSettings();
   const currentMonthStart = getMonthStart(today);
   const [monthStart, setMonthStart] = useState(currentMonthStart);
   const query = useQuery(loadCalendarMonth, { monthStart, today });
   // The previous month stays visible until the next has loaded, so paging does not flicker.
-  const steadyQuery = { ...query, data: query.latestData, isLoading: !query.latestData };
+  const latestQuery = { ...query, data: query.latestData, isLoading: !query.latestData };
 
   function renderMonth(month) {
     const modules = month.modules.map((module) => describeModule(module, t));
@@ -42,7 +42,7 @@ export function CalendarScreen({ navigation }) {
             description: module.isArchived ? t('diary.calendar.archived') : undefined,
           }))}
           value={selectedModule.id}
-          onChange={(moduleId) => updateSettings({ calendarModuleId: moduleId })}
+          onChange={(moduleId) => storeSettings({ calendarModuleId: moduleId })}
         />
         <MonthNavigator
           monthStart={monthStart}
@@ -73,7 +73,7 @@ export function CalendarScreen({ navigation }) {
           />
         )}
       </StackHeader>
-      <QueryContent query={steadyQuery}>{renderMonth}</QueryContent>
+      <QueryContent query={latestQuery}>{renderMonth}</QueryContent>
     </Screen>
   );
 }

@@ -26,10 +26,10 @@ export function Participation({ status }) {
   const uploadStatus = getUploadStatus(status);
   const hasParticipantId = status.state !== 'needsConsent';
 
-  const [retry] = useAction(() => retryUploads(services));
-  const [resume] = useAction(() => resumeUploads(services));
+  const [retrySending] = useAction(() => retryUploads(services));
+  const [resumeSending] = useAction(() => resumeUploads(services));
   const [shareCondition] = useAction((isShared) => setConditionSharing(services, isShared));
-  const [withdraw] = useAction(async () => {
+  const [confirmWithdrawal] = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: t('research.withdrawal.title'),
       message: t(`research.withdrawal.${hasParticipantId ? 'message' : 'messageWithoutKey'}`),
@@ -41,9 +41,9 @@ export function Participation({ status }) {
   });
 
   const statusActions = {
-    delayed: retry,
-    failed: retry,
-    paused: resume,
+    delayed: retrySending,
+    failed: retrySending,
+    paused: resumeSending,
     needsConsent: () => navigation.navigate('Consent'),
   };
 
@@ -77,7 +77,7 @@ export function Participation({ status }) {
           icon="hand-back-left-outline"
           color="red"
           label={t('research.withdrawal.action')}
-          onPress={withdraw}
+          onPress={confirmWithdrawal}
         />
       </RowGroup>
     </>
