@@ -12,7 +12,7 @@ const PAGE_SIZE = 20;
  * @param {(connection, parameters: {after: object | null, limit: number}) => Promise<object[]>} loadPage
  *   A module-level function. It also receives the fields of parameters; after is the last item.
  * @param {object} [parameters] A JSON object, compared by content.
- * @returns {import('./useQuery').Query & {hasMore: boolean, loadMore: () => Promise<void>}}
+ * @returns {import('./useQuery').Query & {loadMore: () => Promise<void>}}
  */
 export function usePagedQuery(loadPage, parameters = {}) {
   const { database } = useServices();
@@ -56,6 +56,6 @@ export function usePagedQuery(loadPage, parameters = {}) {
   useReloadOnCommit(reload, useIsFocused());
 
   const isLoading = result?.key !== key;
-  const { items, error, hasMore = false } = isLoading ? {} : result;
-  return { data: items, latestData: result?.items, error, isLoading, hasMore, reload, loadMore };
+  const { items, error } = isLoading ? {} : result;
+  return { data: items, latestData: result?.items, error, isLoading, reload, loadMore };
 }
