@@ -68,10 +68,18 @@ export function formatPrecedingPeriod({ preceding, dayCount }, { t, formatter })
   });
 }
 
-/** Rounds a mean to whole minutes, to one decimal, or below 1 to two significant digits. */
-function roundMean({ module, mean }) {
+const countFractionDigits = (value) => String(value).split('.')[1]?.length ?? 0;
+
+/**
+ * Rounds a mean to whole minutes, to one decimal, or below 1 to two significant digits. A mean
+ * that would then lie outside min to max gets their number of decimals.
+ */
+function roundMean({ module, min, mean, max }) {
   if (module.fieldType === 'duration') return Math.round(mean);
-  return Number(module.isInteger || Math.abs(mean) >= 1 ? mean.toFixed(1) : mean.toPrecision(2));
+  const hasOneDecimal = module.isInteger || Math.abs(mean) >= 1;
+  const roundedMean = Number(hasOneDecimal ? mean.toFixed(1) : mean.toPrecision(2));
+  if (roundedMean >= min && roundedMean <= max) return roundedMean;
+  return Number(mean.toFixed(Math.max(countFractionDigits(min), countFractionDigits(max))));
 }
 
 /** Formats the min, mean and max of a numeric summary, with their unit. */
