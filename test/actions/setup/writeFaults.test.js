@@ -1,4 +1,4 @@
-import { readSetup } from '../../../actions/setup/readSetup';
+import { loadSetup } from '../../../actions/setup/loadSetup';
 import { saveSetup } from '../../../actions/setup/saveSetup';
 import { listModules } from '../../../db/modules';
 import { createTranslator } from '../../../i18n';
@@ -24,7 +24,9 @@ async function createServices() {
 
 /** Replaces, deletes, archives and adds one module each. */
 async function changeSetup(services) {
-  let setup = await services.database.read((connection) => readSetup(connection, 'daily', 'GB'));
+  let setup = await services.database.read((connection) =>
+    loadSetup(connection, { scope: 'daily' }),
+  );
   const values = { ...WATER, unit: 'l', min: null, max: null, options: [] };
   setup = editModule(setup, findModule(setup, 'custom_1'), values, createTranslator('en'));
   setup = removeModule(setup, 'custom_2');

@@ -7,7 +7,7 @@ import {
   saveFindingDraft,
 } from '../../../actions/findings/findingDraft';
 import { removeFinding, saveFinding } from '../../../actions/findings/saveFinding';
-import { loadFindingEditor } from '../../../app/findings/loadFindingEditor';
+import { loadFindingEditor } from '../../../actions/findings/loadFindingEditor';
 import {
   changeType,
   createFindingForm,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { readSetup } from '../../../actions/setup/readSetup';
+import { loadSetup } from '../../../actions/setup/loadSetup';
 import { saveSetup } from '../../../actions/setup/saveSetup';
 import { FIELD_TYPE_ICONS } from '../../../constants/fieldTypes';
 import { hasOptions } from '../../../lib/modules/definitions';
@@ -33,7 +33,7 @@ const listChoices = (model) => model.modules.filter(({ fieldType }) => hasOption
 const toOptionRow = ({ label }) => ({ code: null, label });
 
 async function changeSetup({ services }, scope, getNextSetup) {
-  const setup = await services.database.read((connection) => readSetup(connection, scope, 'GB'));
+  const setup = await services.database.read((connection) => loadSetup(connection, { scope }));
   await saveSetup(services, getNextSetup(setup));
 }
 
@@ -44,7 +44,7 @@ function submitModuleForm(app, { scope, key }, getChanges, isNewItem = false) {
     const original = findModule(setup, key) ?? null;
     const form = createModuleForm(original && describeModule(original, t), formatter);
     const changedForm = { ...form, ...getChanges(form) };
-    const { values } = parseModuleForm(changedForm, formatter.decimalSeparator);
+    const { fields: values } = parseModuleForm(changedForm, formatter.decimalSeparator);
     if (!original) return createModule(setup, values);
     const { isLabelRenamed } = findAmbiguousRenames(setup, original, values, t);
     return editModule(setup, original, values, t, { isNewModule: isLabelRenamed && isNewItem });
