@@ -33,14 +33,14 @@ async function fillEmptyDiary(services, { scenario, seed = '1' }) {
  * @param {'granted' | 'denied'} [options.notifications]
  * @param {'none'} [options.passcode]
  * @param {keyof typeof STORAGE_FAULTS | 'broken'} [options.storage] 'broken' fails the launch.
- * @param {string} [options.fontScale] Such as 2.
+ * @param {string} [options.fontScale] Such as 2. window.setFontScale changes it later.
  */
 export async function applyPreviewOptions(services, options) {
   if (options.scenario) await fillEmptyDiary(services, options);
   services.photoPicker.setPermission(options.camera ?? 'granted');
   services.notifier.setPermission(options.notifications ?? 'granted');
   services.authenticator.setAvailable(options.passcode !== 'none');
-  if (options.fontScale) scaleText(Number(options.fontScale));
+  window.setFontScale = scaleText(Number(options.fontScale ?? 1));
   if (options.storage === 'broken') services.databaseFaults.shouldFailReads = true;
   else if (options.storage) injectStorageFault(services, options.storage);
 }

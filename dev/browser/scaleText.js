@@ -11,15 +11,31 @@ function findMaximumScale(element) {
   return Infinity;
 }
 
-/** Imitates the phone's text size setting. Chromium honors it only in mobile emulation. */
-export function scaleText(fontScale) {
-  // react-native-web always reports a fontScale of 1, and has no setter.
-  const getDimensions = Dimensions.get;
-  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+/**
+ * Imitates the phone's text size setting, which Chromium honors only in mobile emulation.
+ * Call it before the first render. It returns a function that changes the scale later.
+ */
+export function scaleText(initialFontScale) {
+  let fontScale = initialFontScale;
+  const scalesByElement = new WeakMap();
 
-  new MutationObserver(() => {
+  // react-native-web reports a fontScale of 1 after every resize, and has no setter.
+  const overrideFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  overrideFontScale();
+  Dimensions.addEventListener('change', overrideFontScale);
+
+  function scaleElements() {
     for (const element of document.body.querySelectorAll('[dir], input, textarea, select')) {
-      element.style.textSizeAdjust ||= `${100 * Math.min(fontScale, findMaximumScale(element))}%`;
+      if ((scalesByElement.get(element) ?? 1) === fontScale) continue;
+      scalesByElement.set(element, fontScale);
+      element.style.textSizeAdjust = `${100 * Math.min(fontScale, findMaximumScale(element))}%`;
     }
-  }).observe(document.body, { childList: true, subtree: true });
+  }
+  new MutationObserver(scaleElements).observe(document.body, { childList: true, subtree: true });
+
+  return function setFontScale(nextFontScale) {
+    fontScale = nextFontScale;
+    scaleElements();
+    window.visualViewport.dispatchEvent(new Event('resize'));
+  };
 }

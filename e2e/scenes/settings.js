@@ -1,0 +1,49 @@
+const setLifecycleState = (app, state) =>
+  app.page.evaluate((nextState) => window.okapiServices.lifecycle.setState(nextState), state);
+
+async function addReminder(app, time) {
+  await app.press('reminders.add');
+  await app.pickDateTime(time);
+}
+
+const settings = {
+  name: 'settings',
+  options: { scenario: 'demo' },
+  scenes: {
+    list: (app) => app.openTab('Settings'),
+    'appearance-sheet': (app) => app.press('settings.appearance'),
+    async about(app) {
+      await app.press('common.close');
+      await app.press('settings.about');
+    },
+    export: (app) => app.openSetting('settings.export'),
+    async 'export-ready'(app) {
+      await app.press('export.action');
+      await app.waitForText('export.readyFiles');
+    },
+    'reminders-empty': (app) => app.openSetting('reminders.title'),
+    async reminders(app) {
+      await addReminder(app, '08:00');
+      await addReminder(app, '20:00');
+    },
+    async 'reminders-denied'(app) {
+      await app.page.evaluate(() => window.okapiServices.notifier.setPermission('denied'));
+      await setLifecycleState(app, 'background');
+      await setLifecycleState(app, 'active');
+      await app.waitForText('reminders.denied.title');
+    },
+    async lock(app) {
+      await app.openTab('Settings');
+      await app.toggle('lock.row.label');
+      await app.click('button', 'Recognised');
+      await app.reload();
+      await app.press('common.cancel');
+    },
+    async 'lock-failed'(app) {
+      await app.press('lock.unlock');
+      await app.click('button', 'Not recognised');
+    },
+  },
+};
+
+module.exports = [settings];
