@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { DoseRow } from '../../components/medicines/DoseRow';
+import { Button } from '../../components/ui/Button';
 import { ErrorState } from '../../components/ui/ErrorState';
-import { GroupRow } from '../../components/ui/GroupRow';
-import { RowGroup } from '../../components/ui/RowGroup';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { listEpisodeDoses } from '../../db/doses';
 import { useQuery } from '../../hooks/useQuery';
@@ -23,14 +22,12 @@ export function EpisodeDoses({ findingId }) {
       {doses.map((dose) => (
         <DoseRow key={dose.id} dose={dose} onPress={openDose} />
       ))}
-      <RowGroup>
-        <GroupRow
-          icon="plus-circle-outline"
-          color="red"
-          label={t('medicines.recordDose')}
-          onPress={() => navigation.navigate('DoseEditor', { findingId })}
-        />
-      </RowGroup>
+      <Button
+        variant="outline"
+        icon="plus"
+        label={t('medicines.recordDose')}
+        onPress={() => navigation.navigate('DoseEditor', { findingId })}
+      />
     </>
   );
 }

@@ -44,7 +44,12 @@ function OfferBanner() {
       title={t('reminders.offer.title')}
       message={t('reminders.offer.message')}
     >
-      <Button isCompact label={t('reminders.offer.accept', { time })} onPress={acceptOffer} />
+      <Button
+        isCompact
+        variant="outline"
+        label={t('reminders.offer.accept', { time })}
+        onPress={acceptOffer}
+      />
       <Button
         isCompact
         variant="text"

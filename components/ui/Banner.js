@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 8 },
   texts: { gap: 2 },
   message: { fontSize: 14, lineHeight: 20 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginVertical: -4 },
 });

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
@@ -34,12 +34,18 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         variant === 'text' && styles.borderless,
-        fill && { backgroundColor: colors[fill] },
-        border && { borderWidth: 1, borderColor: colors[border] },
         style,
       ]}
       {...touchableProps}
     >
+      <View
+        style={[
+          styles.surface,
+          isCompact && styles.compactSurface,
+          fill && { backgroundColor: colors[fill] },
+          border && { borderWidth: 1, borderColor: colors[border] },
+        ]}
+      />
       {isPending && <ActivityIndicator color={colors[content]} aria-hidden />}
       {icon && !isPending && <Icon name={icon} color={content} size={isCompact ? 18 : 20} />}
       <Text variant={isCompact ? 'label' : 'bodyStrong'} color={content} style={styles.label}>
@@ -59,9 +65,11 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 20,
     paddingVertical: 8,
-    borderRadius: RADII.card,
   },
-  compact: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 16, borderRadius: RADII.pill },
+  compact: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 16 },
+  surface: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: RADII.card },
+  // The touch target is taller than the pill, as in a Chip.
+  compactSurface: { top: 4, bottom: 4, borderRadius: MIN_TOUCH_SIZE / 2 },
   borderless: { paddingHorizontal: 4 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

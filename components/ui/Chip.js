@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -48,10 +48,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 15,
+    paddingHorizontal: 13,
     paddingVertical: 4,
     borderWidth: 1,
-    borderRadius: RADII.pill,
+    // A label that wraps would touch the ends of a fully round pill.
+    borderRadius: MIN_TOUCH_SIZE / 2,
   },
   label: { flexShrink: 1 },
 });

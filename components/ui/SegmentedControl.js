@@ -37,7 +37,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'secondaryText'}>
+              <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
                 {option.label}
               </Text>
             </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_GAP, PAGE_PADDING, RADII } from '../../constants/theme';
@@ -12,12 +13,13 @@ export function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -23,5 +23,5 @@ export function StatTile({ value, label, detail }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: 12 },
+  tile: { flexGrow: 1, padding: 12, paddingRight: 4 },
 });

@@ -1,5 +1,6 @@
-import { Switch as NativeSwitch } from 'react-native';
+import { Pressable, StyleSheet, Switch as NativeSwitch, View } from 'react-native';
 
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 
@@ -13,16 +14,36 @@ export function Switch({ label, value, onValueChange, disabled }) {
   }
 
   return (
-    <NativeSwitch
-      accessible
-      aria-label={label}
-      value={value}
-      onValueChange={changeValue}
-      disabled={disabled}
-      trackColor={{ false: colors.inputBorder, true: colors.primary }}
-      ios_backgroundColor={colors.inputBorder}
-      thumbColor={colors.onPrimary}
-      hitSlop={12}
-    />
+    <View style={styles.container}>
+      {/* A native switch is smaller than a touch target, so the area around it also toggles. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => changeValue(!value)}
+        style={StyleSheet.absoluteFill}
+      />
+      <NativeSwitch
+        accessible
+        aria-label={label}
+        value={value}
+        onValueChange={changeValue}
+        disabled={disabled}
+        trackColor={{ false: colors.inputBorder, true: colors.primary }}
+        ios_backgroundColor={colors.inputBorder}
+        thumbColor={colors.onPrimary}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -7,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -45,7 +45,7 @@ export function TextField({
 
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
-      <View style={getInputBoxStyle(colors, isFocused || Boolean(error))}>
+      <View style={getInputBoxStyle(colors, Boolean(error), isFocused)}>
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.secondaryText}

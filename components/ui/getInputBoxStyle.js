@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 
 /** Returns the outlined box that text inputs and picker buttons share. */
-export function getInputBoxStyle(colors, isHighlighted) {
-  const borderColor = isHighlighted ? colors.red : colors.inputBorder;
+export function getInputBoxStyle(colors, hasError, isFocused = false) {
+  const validColor = isFocused ? colors.text : colors.inputBorder;
+  const borderColor = hasError ? colors.red : validColor;
   return [styles.box, { backgroundColor: colors.input, borderColor }];
 }
 

@@ -31,10 +31,25 @@
       * {
         scrollbar-width: none;
       }
-      /* react-native-web ignores thumbColor while a switch is on, and outlines focused inputs. */
-      div:has(+ input[role='switch']) {
-        background-color: #fff !important;
+      /* react-native-web's switch is smaller than a phone's, and ignores thumbColor while on. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+        > :first-child {
+          height: 100%;
+          border-radius: 16px !important;
+        }
+        > :nth-child(2) {
+          width: 27px !important;
+          height: 27px !important;
+          margin: 2px !important;
+          background-color: #fff !important;
+        }
+        &:has(:checked) > :nth-child(2) {
+          left: 20px;
+        }
       }
+      /* A phone does not outline the focused input. */
       :is(input, textarea):focus,
       [data-testid='dialog'] :focus {
         outline: none;

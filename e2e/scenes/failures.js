@@ -39,7 +39,11 @@ const failures = {
     async crashed(app) {
       await app.reload();
       await app.page.evaluate(() => {
-        window.okapiServices.appInfo.version = Symbol('unrenderable version');
+        Object.defineProperty(window.okapiServices.appInfo, 'version', {
+          get() {
+            throw new Error('appInfo.version throws to crash the Settings screen');
+          },
+        });
       });
       await app.openTab('Settings');
       await app.waitForText('common.crashed.title');

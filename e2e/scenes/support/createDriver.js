@@ -7,7 +7,7 @@ const TOAST_DURATION_MILLISECONDS = 10_000;
 function waitUntilIdle(page) {
   return page.evaluate(async () => {
     const { activity } = window;
-    for (let idleCount = 0; idleCount < 2; ) {
+    for (let idleCount = 0; idleCount < 2;) {
       const { eventCount } = activity;
       await document.fonts.ready;
       await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 20));

@@ -3,7 +3,9 @@ function findLayoutFaults(sectionNames) {
   const MIN_TARGET_SIZE = 48;
   // Rows of a week or a 0 to 10 scale share the width, so only their height is checked.
   const MIN_SHARED_ROW_LENGTH = 7;
-  const rawKeyPattern = new RegExp(`\\b(${sectionNames.join('|')})\\.[a-zA-Z]{2,}|\\{\\{|undefined`);
+  const rawKeyPattern = new RegExp(
+    `\\b(${sectionNames.join('|')})\\.[a-zA-Z]{2,}|\\{\\{|undefined`,
+  );
 
   const describe = (element) => element.ariaLabel ?? element.textContent.slice(0, 50);
   const isScrollView = (element) => getComputedStyle(element).overflowX === 'auto';

@@ -48,7 +48,7 @@ test('the word is DELETE in German too', async () => {
   await pressControl('tab', 'Einstellungen');
   await pressButton('Alle Daten löschen');
 
-  await enterText('Tippe zur Bestätigung DELETE', 'DELETE');
+  await enterText('Gib zur Bestätigung DELETE ein', 'DELETE');
   await pressButton('Alles löschen');
 
   expect(await screen.findByText('Alle Daten wurden gelöscht')).toBeOnTheScreen();
