@@ -62,7 +62,8 @@ module.exports = function getAppConfig() {
         },
       ],
       ['expo-local-authentication', { faceIDPermission: englishTexts.NSFaceIDUsageDescription }],
-      ['expo-localization', { supportedLocales: ['en', 'de'] }],
+      // Without supportsRTL, Android mirrors the English screens on an Arabic or Hebrew phone.
+      ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
       ['expo-notifications', { icon: './assets/icons/notification-icon.png', color: BRAND_COLOR }],
       // The plugin's backup rules would move preferences to a new phone without the diary.
       ['expo-secure-store', { configureAndroidBackup: false }],
@@ -75,15 +76,7 @@ module.exports = function getAppConfig() {
           dark: { backgroundColor: '#121212' },
         },
       ],
-      [
-        '@react-native-community/datetimepicker',
-        {
-          android: {
-            datePicker: { colorAccent: { light: BRAND_COLOR, dark: '#FF8A84' } },
-            timePicker: { numbersSelectorColor: { light: BRAND_COLOR, dark: BRAND_COLOR } },
-          },
-        },
-      ],
+      ['./scripts/with-android-accent-color', { light: BRAND_COLOR, dark: '#FF8A84' }],
     ],
   };
 };

@@ -37,6 +37,16 @@ const zones = [
   ),
 ];
 
+// Node and Chromium have these, so no test fails on them.
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes lacks it on iOS or Android.' }));
+
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'android', 'ios', 'coverage', '**/*.d.ts']),
   expoConfig,
@@ -46,6 +56,13 @@ module.exports = defineConfig([
       // fast-check, axios and i18next document their default export's members.
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['index.js', ...Object.keys(ALLOWED_IMPORTS).map((directory) => `${directory}/**/*.js`)],
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-globals': ['error', 'crypto', 'document', 'localStorage', 'window'],
     },
   },
   {

@@ -1,20 +1,26 @@
 import { AppState } from 'react-native';
 
-let openSystemUiCount = 0;
+const pendingSystemUiCalls = new Set();
 
 /** Runs a task that presents a camera, picker, prompt or share sheet. */
 export async function showSystemUi(task) {
-  openSystemUiCount += 1;
+  const callId = Symbol();
+  pendingSystemUiCalls.add(callId);
   try {
     return await task();
   } finally {
-    openSystemUiCount -= 1;
+    pendingSystemUiCalls.delete(callId);
   }
+}
+
+/** A picker's promise never settles once Android has destroyed the activity that opened it. */
+export function resetSystemUiState() {
+  pendingSystemUiCalls.clear();
 }
 
 export const lifecycle = {
   getState: () => AppState.currentState,
-  isSystemUiOpen: () => openSystemUiCount > 0,
+  isSystemUiOpen: () => pendingSystemUiCalls.size > 0,
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', listener);
     return () => subscription.remove();

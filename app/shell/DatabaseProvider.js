@@ -5,6 +5,23 @@ import { ServicesContext, useServices } from '../../context/ServicesContext';
 import { NewerSchemaError } from '../../db/migrate';
 import { RecoveryScreen } from './RecoveryScreen';
 
+const launchesByServices = new WeakMap();
+
+/**
+ * Android remounts the app in the same JavaScript runtime when it recreates the activity. A second
+ * launch would get the same native connection, which closes when the first handle is collected.
+ */
+function launchDiaryOnce(deviceServices) {
+  if (!launchesByServices.has(deviceServices)) {
+    const launch = launchDiary(deviceServices).catch((error) => {
+      launchesByServices.delete(deviceServices);
+      throw error;
+    });
+    launchesByServices.set(deviceServices, launch);
+  }
+  return launchesByServices.get(deviceServices);
+}
+
 /** Opens the database, and adds it to the services of children. */
 export function DatabaseProvider({ children }) {
   const deviceServices = useServices();
@@ -12,7 +29,7 @@ export function DatabaseProvider({ children }) {
   const [{ services, error }, setResult] = useState({});
 
   useEffect(() => {
-    launchDiary(deviceServices).then(
+    launchDiaryOnce(deviceServices).then(
       (database) => setResult({ services: { ...deviceServices, database } }),
       (openError) => {
         console.warn(`launchDiary failed on attempt ${attemptCount}`, openError);

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import { lifecycle } from '../../device/lifecycle';
+import { lifecycle, resetSystemUiState } from '../../device/lifecycle';
 import { photoPicker } from '../../device/photoPicker';
 
 const mockResize = jest.fn();
@@ -81,5 +81,14 @@ test('the picker counts as system UI until it ends, also with an error', async (
   expect(lifecycle.isSystemUiOpen()).toBe(true);
 
   await expect(picking).rejects.toThrow('no activity');
+  expect(lifecycle.isSystemUiOpen()).toBe(false);
+});
+
+test('a picker that never settles no longer counts as system UI after a reset', () => {
+  ImagePicker.launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {}));
+  photoPicker.pickPhotos(1);
+
+  resetSystemUiState();
+
   expect(lifecycle.isSystemUiOpen()).toBe(false);
 });

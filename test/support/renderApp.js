@@ -15,18 +15,33 @@ export function flushPromises() {
 
 /**
  * Launches the whole app. Pass services from createTestDiary to start with stored data.
- * @returns {Promise<{services: object}>}
+ * @returns {Promise<{services: object, remountApp: () => Promise<void>}>} remountApp simulates
+ *   Android recreating the activity while the process lives on.
  */
 export async function renderApp({ services = createTestServices() } = {}) {
   const { DialogHost } = services.dialogs;
-  render(
-    <View>
-      <App services={services} />
-      <DialogHost />
-    </View>,
-  );
+  // As in index.js, each process has its own services object.
+  const processServices = { ...services };
+  let mountCount = 0;
+
+  function createRoot() {
+    mountCount += 1;
+    return (
+      <View>
+        <App key={mountCount} services={processServices} />
+        <DialogHost />
+      </View>
+    );
+  }
+
+  function remountApp() {
+    screen.rerender(createRoot());
+    return flushPromises();
+  }
+
+  render(createRoot());
   await flushPromises();
-  return { services };
+  return { services, remountApp };
 }
 
 /** Ends the simulated process. The database, files, secure storage and notifications remain. */
