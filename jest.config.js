@@ -18,6 +18,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     testMatch,
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/dist/', '<rootDir>/dist/'],
+    restoreMocks: true,
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

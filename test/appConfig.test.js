@@ -4,8 +4,6 @@ function setEnvironment(variables) {
   jest.replaceProperty(process, 'env', { ...process.env, ...variables });
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test.each([undefined, 'http://okapi.invalid'])(
   'a release with the API URL %s is refused',
   (url) => {

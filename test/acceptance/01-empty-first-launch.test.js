@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../support/controls';
-import { completeOnboarding } from '../support/onboarding';
+import { completeOnboarding } from '../support/onboardingScreens';
 import { renderApp } from '../support/renderApp';
 
 beforeEach(async () => {

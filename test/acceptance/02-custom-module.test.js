@@ -4,7 +4,7 @@ import { getEntry } from '../../db/entries';
 import { enterText, pressButton } from '../support/controls';
 import { createTestDiary } from '../support/createTestDiary';
 import { addCustomItem } from '../support/moduleScreens';
-import { chooseCondition, openConditionChoice, saveFirstSetup } from '../support/onboarding';
+import { chooseCondition, openConditionChoice, saveFirstSetup } from '../support/onboardingScreens';
 import { renderApp } from '../support/renderApp';
 
 let services;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/controls';
-import { readSavedValues } from '../support/diary';
-import { pressRadio, renderEditor } from '../support/diaryScreens';
+import { pressButton, pressRadio } from '../support/controls';
+import { renderEditor } from '../support/diaryScreens';
+import { readSavedValues } from '../support/entries';
 
 test('"New entry" opens the existing entry of today and creates no duplicate', async () => {
   const services = await renderEditor({ entries: { '2027-01-14': { pain: 6 } } });

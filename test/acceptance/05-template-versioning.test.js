@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { exportThroughSettings, parseCsv } from '../support/csv';
-import { pressButton, pressControl, setSwitch } from '../support/controls';
+import { pressButton, pressControl, pressRadio, setSwitch } from '../support/controls';
+import { parseCsv } from '../support/csv';
 import { createDiary } from '../support/diary';
-import { pressRadio, renderHome } from '../support/diaryScreens';
+import { renderHome } from '../support/diaryScreens';
+import { exportThroughSettings } from '../support/settingsScreens';
 
 async function logFatigueThenDisableIt() {
   const services = await renderHome(await createDiary());

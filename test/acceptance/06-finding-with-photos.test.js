@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../support/controls';
-import { createFindingsDiary, openNewFinding, readFindings } from '../support/findings';
+import { createDiary } from '../support/diary';
+import { readFindings } from '../support/findings';
+import { openNewFinding } from '../support/findingScreens';
 
 test('a lab finding with CRP 12 mg/L and 2 photos appears in the list', async () => {
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   await openNewFinding(services, 'Lab result');
 
   await enterText('Title', 'Blood test');

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createLabValue, createDocumentationDiary, storeFinding } from '../support/research';
-import { openEvaluationTab } from '../support/evaluationScreen';
+import { createDiary } from '../support/diary';
+import { openEvaluationTab } from '../support/evaluationScreens';
+import { createLabValue, storeFinding } from '../support/findings';
 
 test('the Evaluation screen flags CRP 12 mg/L against the range 0–5', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   const crp = createLabValue({ name: 'CRP', value: 12, unit: 'mg/L', refLow: 0, refHigh: 5 });
   await storeFinding(services, { type: 'lab', title: 'Blood test', labValues: [crp] });
 

@@ -1,8 +1,9 @@
 import { loadParticipation } from '../../actions/research/credentials';
 import { listDates } from '../../lib/dates';
+import { storeEntry } from '../support/entries';
 import { getReportText } from '../support/evaluation';
-import { exportPdf, openEvaluationTab } from '../support/evaluationScreen';
-import { createResearchDiary, readResearchStatus, storeEntry } from '../support/research';
+import { exportPdf, openEvaluationTab } from '../support/evaluationScreens';
+import { createResearchDiary, readResearchStatus } from '../support/research';
 
 test('30 days export as a PDF with charts and min, mean and max, and no participant ID', async () => {
   const services = await createResearchDiary();

@@ -1,11 +1,13 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
-import { exportThroughSettings, parseCsv } from '../support/csv';
+import { pressButton } from '../support/controls';
+import { parseCsv } from '../support/csv';
+import { createDiary } from '../support/diary';
+import { storeEntry } from '../support/entries';
+import { storeFinding } from '../support/findings';
 import { renderApp } from '../support/renderApp';
-import { createDocumentationDiary, storeEntry, storeFinding } from '../support/research';
+import { exportThroughSettings } from '../support/settingsScreens';
 
 test('3 entries and 1 finding export as 3 rows and 1 row under their headers', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   for (const date of ['2027-01-11', '2027-01-12', '2027-01-13']) {
     await storeEntry(services, date, { pain: 2 });
   }
@@ -13,7 +15,7 @@ test('3 entries and 1 finding export as 3 rows and 1 row under their headers', a
   await renderApp({ services });
 
   await exportThroughSettings();
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Share Findings' }));
+  await pressButton('Share Findings');
 
   const [entries, findings] = services.shareSheet.sharedFiles.map((file) => parseCsv(file.text));
   expect(entries.map((row) => row.date)).toEqual(['2027-01-11', '2027-01-12', '2027-01-13']);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { saveTodayWithPain } from '../support/diaryScreens';
 import { renderApp } from '../support/renderApp';
 import { createResearchDiary } from '../support/research';
-import { openResearchScreen, saveTodayWithPain, setConnected } from '../support/researchScreens';
+import { openResearchScreen, setConnected } from '../support/researchScreens';
 
 test('an entry saved offline stays queued, and is sent after reconnecting', async () => {
   const services = await createResearchDiary();

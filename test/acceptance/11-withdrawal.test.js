@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { uploadPendingBatches } from '../../actions/research/uploadPendingBatches';
 import { pressButton, pressControl } from '../support/controls';
+import { storeEntry } from '../support/entries';
 import { renderApp } from '../support/renderApp';
-import { createResearchDiary, readResearchStatus, storeEntry } from '../support/research';
+import { createResearchDiary, readResearchStatus } from '../support/research';
 import { confirmWithdrawal, openResearchScreen } from '../support/researchScreens';
 
 test('Withdraw clears the queue and the server, switches the mode and keeps the diary', async () => {

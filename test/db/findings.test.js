@@ -7,14 +7,14 @@ import {
   listOngoingEpisodes,
 } from '../../db/findings';
 import { createTestDiary } from '../support/createTestDiary';
-import { createLabValue, seedFindings } from '../support/findings';
+import { createLabValue, storeFindings } from '../support/findings';
 
 const FIRST_PAGE = { type: null, after: null, limit: 20 };
 const CURSOR = { id: 'cursor', startAt: '2020-01-01T08:00:00+01:00' };
 
 async function createDatabaseWith(findings) {
   const services = await createTestDiary();
-  await seedFindings(services, findings);
+  await storeFindings(services, findings);
   return services.database;
 }
 

@@ -1,11 +1,8 @@
 import { searchRecords } from '../../db/search';
 import { parseSearchTerms } from '../../lib/search/searchTerms';
-import {
-  createDocumentationDiary,
-  createLabValue,
-  storeEntry,
-  storeFinding,
-} from '../support/research';
+import { createDiary } from '../support/diary';
+import { storeEntry } from '../support/entries';
+import { createLabValue, storeFinding } from '../support/findings';
 
 let services;
 
@@ -19,7 +16,7 @@ function searchDiary(query, parameters) {
 const storeNote = (date, note) => storeEntry(services, date, { pain: 1 }, note);
 
 beforeEach(async () => {
-  services = await createDocumentationDiary({ dailyItems: ['pain', 'free_note'] });
+  services = await createDiary({ dailyItems: ['pain', 'free_note'] });
 });
 
 test.each([

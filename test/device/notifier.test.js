@@ -8,7 +8,8 @@ import { createFakeClock } from '../../dev/fakes/clock';
 import { createNotifier } from '../../device/notifier';
 import { addDays, getIsoWeekday, listDates } from '../../lib/dates';
 import { toClockTime, toTimestamp } from '../../lib/timestamps';
-import { createReminderDiary, EVERY_DAY, storePainEntry } from '../support/reminders';
+import { storeEntry } from '../support/entries';
+import { EVERY_DAY, createReminderDiary } from '../support/reminders';
 
 const TIME_ZONE = 'Europe/Berlin';
 
@@ -128,7 +129,7 @@ describe('three daily reminders', () => {
       clock,
       notifier: createNotifier(clock),
     });
-    await storePainEntry(services, '2027-01-14');
+    await storeEntry(services, '2027-01-14', { pain: 6 });
     await reconcileReminders(services, String);
     return services;
   }
@@ -137,7 +138,7 @@ describe('three daily reminders', () => {
     const services = await createDoneDiary();
 
     services.clock.advanceMinutes(24 * 60);
-    await storePainEntry(services, '2027-01-15');
+    await storeEntry(services, '2027-01-15', { pain: 6 });
     await reconcileReminders(services, String);
 
     expect(mockSystem.peakCount).toBe(60);

@@ -5,7 +5,7 @@ import {
   getTrailingDays,
   getTrailingMonths,
 } from '../../lib/dateRanges';
-import { createLocalization } from '../support/evaluation';
+import { createLocalization } from '../support/localization';
 
 test('7 days are today and the six days before', () => {
   expect(getTrailingDays(7, '2027-01-14')).toEqual({

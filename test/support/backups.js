@@ -2,17 +2,14 @@ import { saveBackup } from '../../actions/backup/createBackup';
 import { inspectBackup, pickBackupFile } from '../../actions/backup/inspectBackup';
 import { createRecordWriter } from '../../actions/backup/recordWriter';
 import { restoreBackup } from '../../actions/backup/restoreBackup';
-import { upsertEntry } from '../../db/entries';
 import { listAttachmentFileNames } from '../../db/findingChildren';
-import { upsertFinding } from '../../db/findings';
 import { MIGRATIONS } from '../../db/migrations';
 import { readAllRows } from '../../db/tableRows';
 import { RECORD_TYPES } from '../../lib/backup/framing';
 import { encodeJson } from '../../lib/backup/payloads';
-import { createFinding } from '../../lib/findings/createFinding';
-import { getCurrentTimestamp } from '../../lib/timestamps';
-import { createTestDiary } from './createTestDiary';
-import { seedOnboarding } from './seedOnboarding';
+import { createDiary } from './diary';
+import { storeEntry } from './entries';
+import { storeFinding } from './findings';
 import { synchronousAesGcm } from './synchronousAesGcm';
 
 /** Returns a diary with one entry, and one finding that has one photo per item of photos. */
@@ -21,26 +18,13 @@ export async function createFilledDiary({
   photos = [[1, 2, 3]],
   ...overrides
 } = {}) {
-  const services = await createTestDiary(overrides);
-  const template = await seedOnboarding(services, { dailyItems: ['pain'] });
-  const timestamp = getCurrentTimestamp(services.clock);
+  const services = await createDiary({ dailyItems: ['pain'], ...overrides });
   const attachments = photos.map((_, index) => ({ id: `a${index}`, fileName: `p${index}.jpg` }));
   for (const [index, { fileName }] of attachments.entries()) {
     await services.files.writeBytes('photos', fileName, Uint8Array.from(photos[index]));
   }
-  await services.database.write(async (connection) => {
-    await upsertEntry(connection, {
-      id: services.createId(),
-      date: '2027-01-13',
-      templateVersionId: template.id,
-      note,
-      values: { [template.modules[0].id]: 6 },
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    });
-    const finding = { id: services.createId(), type: 'lab', title: note, startAt: timestamp };
-    await upsertFinding(connection, createFinding({ ...finding, attachments }));
-  });
+  await storeEntry(services, '2027-01-13', { pain: 6 }, note);
+  await storeFinding(services, { id: services.createId(), type: 'lab', title: note, attachments });
   return { ...services, cipher: { ...services.cipher, ...synchronousAesGcm } };
 }
 

@@ -1,9 +1,11 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushPromises } from './renderApp';
 
+// These helpers use fireEvent, because fireEventAsync awaits the handler's promise, which stays
+// pending while the handler waits for a dialog.
+
 export async function pressControl(role, name) {
-  // fireEventAsync awaits the handler, which never settles while it waits for a dialog.
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushPromises();
 }
@@ -12,12 +14,16 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export function pressRadio(name) {
+  return pressControl('radio', name);
+}
+
 export async function enterText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushPromises();
 }
 
 export async function setSwitch(name, value) {
-  await fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', value);
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
   await flushPromises();
 }

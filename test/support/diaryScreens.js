@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from './controls';
+import { pressButton, pressRadio } from './controls';
 import { createDiary } from './diary';
 import { renderApp } from './renderApp';
 
@@ -17,8 +17,10 @@ export async function renderEditor(options) {
   return services;
 }
 
-export function pressRadio(name) {
-  return pressControl('radio', name);
+export async function saveTodayWithPain(pain) {
+  await pressButton('New entry');
+  await pressRadio(`Pain ${pain}`);
+  await pressButton('Save');
 }
 
 /** Scopes queries to the card of one module. */

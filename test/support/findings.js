@@ -1,28 +1,35 @@
 import { listFindingsPage, upsertFinding } from '../../db/findings';
 import { createFinding } from '../../lib/findings/createFinding';
-import { pressButton, pressControl } from './controls';
-import { createTestDiary } from './createTestDiary';
-import { renderApp } from './renderApp';
-import { seedOnboarding } from './seedOnboarding';
+import { convertKeysToIds } from './modules';
 
-/** Stores findings, each given by the fields that differ from a visit on 2027-01-12. */
-export function seedFindings(services, findings) {
-  return services.database.write(async (connection) => {
-    for (const fields of findings) {
-      const defaults = {
-        id: services.createId(),
-        type: 'visit',
-        title: 'Check-up',
-        startAt: '2027-01-12T08:30:00+01:00',
-      };
-      await upsertFinding(connection, createFinding({ ...defaults, ...fields }));
-    }
-  });
+/** values is keyed by module key. The defaults are an episode on 2027-01-14. */
+export function storeFinding(services, { values = {}, ...fields } = {}) {
+  return services.database.write(async (connection) =>
+    upsertFinding(
+      connection,
+      createFinding({
+        id: 'finding-1',
+        type: 'episode',
+        title: 'Fever',
+        startAt: '2027-01-14T06:00:00+01:00',
+        values: await convertKeysToIds(connection, values),
+        ...fields,
+      }),
+    ),
+  );
+}
+
+/** Stores each of findings under its own ID. The defaults are a visit on 2027-01-12. */
+export async function storeFindings(services, findings) {
+  const visit = { type: 'visit', title: 'Check-up', startAt: '2027-01-12T08:30:00+01:00' };
+  for (const fields of findings) {
+    await storeFinding(services, { id: services.createId(), ...visit, ...fields });
+  }
 }
 
 export function createLabValue(fields) {
   return {
-    id: 'crp',
+    id: crypto.randomUUID(),
     name: 'CRP',
     comparator: null,
     value: 12,
@@ -33,35 +40,9 @@ export function createLabValue(fields) {
   };
 }
 
-/** Returns the services of an onboarded diary that holds findings. */
-export async function createFindingsDiary({ conditionCode, findings = [] } = {}) {
-  const services = await createTestDiary();
-  await seedOnboarding(services, { conditionCode });
-  await seedFindings(services, findings);
-  return services;
-}
-
 /** Lists the stored findings, newest first. */
 export function readFindings(services) {
   return services.database.read((connection) =>
     listFindingsPage(connection, { type: null, after: null, limit: 100 }),
   );
-}
-
-export async function openFindingsTab(services) {
-  await renderApp({ services });
-  await pressControl('tab', 'Findings');
-}
-
-/** Launches the app and opens the editor on a new finding with the type label typeLabel. */
-export async function openNewFinding(services, typeLabel = 'Episode') {
-  await openFindingsTab(services);
-  await pressButton('Add a finding');
-  await pressControl('radio', typeLabel);
-}
-
-/** Launches the app and opens the editor on the stored finding whose title is title. */
-export async function openSavedFinding(services, title) {
-  await openFindingsTab(services);
-  await pressButton(new RegExp(`^${title},`));
 }

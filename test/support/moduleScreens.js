@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, pressControl } from './controls';
+import { enterText, pressButton, pressControl, pressRadio } from './controls';
 
 /** Opens Module setup from the tabs. */
 export async function openModuleSetup() {
@@ -12,7 +12,7 @@ export async function openModuleSetup() {
 /** Fills in a new item from Module setup and presses Done. texts is keyed by field label. */
 export async function addCustomItem(fieldTypeName, texts) {
   await pressButton(/^Add your own/);
-  await pressControl('radio', fieldTypeName);
+  await pressRadio(fieldTypeName);
   for (const [label, text] of Object.entries(texts)) await enterText(label, text);
   await pressButton('Done');
 }

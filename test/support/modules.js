@@ -1,3 +1,4 @@
+import { listModules } from '../../db/modules';
 import { getCurrentTemplate } from '../../db/templates';
 
 export function readTemplate(services, scope = 'daily') {
@@ -7,4 +8,14 @@ export function readTemplate(services, scope = 'daily') {
 export async function readActiveKeys(services, scope) {
   const template = await readTemplate(services, scope);
   return template.modules.map(({ key }) => key);
+}
+
+export async function convertKeysToIds(connection, valuesByKey) {
+  const modules = await listModules(connection);
+  return Object.fromEntries(
+    Object.entries(valuesByKey).map(([key, value]) => [
+      modules.find((module) => module.key === key).id,
+      value,
+    ]),
+  );
 }

@@ -9,16 +9,9 @@ export async function openResearchScreen() {
   await pressButton(/^Research/);
 }
 
-export async function saveTodayWithPain(pain) {
-  await pressButton('New entry');
-  await pressControl('radio', `Pain ${pain}`);
-  await pressButton('Save');
-}
-
 export async function confirmWithdrawal() {
   await pressButton('Withdraw');
   await pressDialogButton('Withdraw');
-  await flushPromises();
 }
 
 export async function setConnected(services, isConnected) {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { Dimensions } from 'react-native';
 
 import { closeAllDatabases } from './sqlite';
 import { mockCreateStore, resetStores } from './stores';
@@ -27,6 +28,10 @@ console.error = (message, ...values) => {
   const isActWarning = String(message).includes('not wrapped in act');
   if (!isActWarning || !TIMER_DRIVEN_COMPONENTS.includes(values[0])) logError(message, ...values);
 };
+
+// React Native's Jest mock has fontScale 2, which selects the large-text layouts.
+const dimensions = { ...Dimensions.get('window'), fontScale: 1 };
+Dimensions.set({ window: dimensions, screen: dimensions });
 
 // FAST_CHECK_SEED explores other inputs; a failure prints the seed that reproduces it.
 fc.configureGlobal({ seed: Number(process.env.FAST_CHECK_SEED ?? 20270114), numRuns: 100 });

@@ -60,7 +60,7 @@ const diaryArbitrary = fc.record({
 // Most runs have no password, because scrypt takes longer than the rest of a run.
 const passwordArbitrary = fc.oneof({ arbitrary: fc.constant(null), weight: 4 }, text);
 
-function storeEntry({ database, createId }, template, date, { note, answers, isDraft }) {
+function storeGeneratedEntry({ database, createId }, template, date, { note, answers, isDraft }) {
   const fields = { date, note, templateVersionId: template.id, updatedAt: TIMESTAMP };
   const values = Object.fromEntries(template.modules.map(({ id }, index) => [id, answers[index]]));
   const inputs = { [template.modules[0].id]: answers[0] };
@@ -71,7 +71,10 @@ function storeEntry({ database, createId }, template, date, { note, answers, isD
   );
 }
 
-async function storeFinding({ database, files, createId }, { photos, doseAmount, ...fields }) {
+async function storeGeneratedFinding(
+  { database, files, createId },
+  { photos, doseAmount, ...fields },
+) {
   const attachments = photos.map(() => ({ id: createId(), fileName: `${createId()}.jpg` }));
   for (const [index, { fileName }] of attachments.entries()) {
     await files.writeBytes('photos', fileName, photos[index]);
@@ -96,15 +99,15 @@ async function storeFinding({ database, files, createId }, { photos, doseAmount,
   });
 }
 
-async function createDiary({ label, entries, findings }) {
+async function createGeneratedDiary({ label, entries, findings }) {
   const services = await createTestDiary();
   const customModule = { label: `Custom ${label}`, fieldType: 'number' };
   const dailyItems = ['pain', 'medication_taken', customModule, 'free_note'];
   const template = await seedOnboarding(services, { dailyItems });
   for (const [index, entry] of entries.entries()) {
-    await storeEntry(services, template, addDays('2027-01-01', index), entry);
+    await storeGeneratedEntry(services, template, addDays('2027-01-01', index), entry);
   }
-  for (const finding of findings) await storeFinding(services, finding);
+  for (const finding of findings) await storeGeneratedFinding(services, finding);
   await saveTemplate(services, 'daily', ['pain', 'mood']);
   return services;
 }
@@ -132,7 +135,7 @@ async function expectLosslessRoundTrip(services, password) {
 test('backup, delete all and restore gives identical CSV files and photo bytes', () =>
   fc.assert(
     fc.asyncProperty(diaryArbitrary, passwordArbitrary, async (diary, password) =>
-      expectLosslessRoundTrip(await createDiary(diary), password),
+      expectLosslessRoundTrip(await createGeneratedDiary(diary), password),
     ),
     { numRuns: 25 },
   ));

@@ -20,8 +20,6 @@ import { closeAllDatabases } from '../../support/sqlite';
 
 const MARKER = 'marker7f3a';
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('on a database file', () => {
   let databaseDirectory;
 
@@ -108,7 +106,7 @@ test('deleteAllData replaces the profile ID', async () => {
 });
 
 test('a retried cleanup keeps the photos of the new diary', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation();
   const services = await createFilledDiary();
   jest.spyOn(services.files, 'remove').mockRejectedValueOnce(new Error('EBUSY'));
   expect(await deleteAllData(services)).toBe(false);

@@ -42,11 +42,10 @@ let rootDirectory;
 
 beforeEach(() => {
   rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'okapi-faults-'));
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation();
 });
 
 afterEach(() => {
-  jest.restoreAllMocks();
   closeAllDatabases();
   fs.rmSync(rootDirectory, { recursive: true });
 });

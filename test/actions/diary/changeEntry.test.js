@@ -2,7 +2,8 @@ import { deleteEntryAndDraft, saveDraft, saveEntry } from '../../../actions/diar
 import { loadRecords } from '../../../actions/evaluation/loadRecords';
 import { listSharedRecords } from '../../../actions/research/sharedData';
 import { getEntry } from '../../../db/entries';
-import { createDiary, readDraftDates, readSavedValues } from '../../support/diary';
+import { createDiary } from '../../support/diary';
+import { readDraftDates, readSavedValues } from '../../support/entries';
 import { readTemplate } from '../../support/modules';
 import { giveConsent } from '../../support/research';
 import { runWithEachWriteFailing } from '../../support/writeFaults';

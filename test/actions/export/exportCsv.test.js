@@ -4,7 +4,9 @@ import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertDraft } from '../../../db/entryDrafts';
 import { getCurrentTemplate } from '../../../db/templates';
 import { readExportedTables } from '../../support/csv';
-import { createDocumentationDiary, storeEntry, storeFinding } from '../../support/research';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
+import { storeFinding } from '../../support/findings';
 
 function storePainDraft(services, date, pain) {
   return services.database.write(async (connection) => {
@@ -21,7 +23,7 @@ function storePainDraft(services, date, pain) {
 
 test('an entry has one cell per module key, and an unanswered module has an empty cell', async () => {
   const dailyItems = ['pain', 'fatigue', 'episode', 'temperature_c', 'pain_location'];
-  const services = await createDocumentationDiary({ dailyItems });
+  const services = await createDiary({ dailyItems });
   const values = {
     pain: 0,
     episode: false,
@@ -47,7 +49,7 @@ test('an entry has one cell per module key, and an unanswered module has an empt
 });
 
 test('a module that was switched off keeps its column', async () => {
-  const services = await createDocumentationDiary({ dailyItems: ['pain', 'fatigue'] });
+  const services = await createDiary({ dailyItems: ['pain', 'fatigue'] });
   await storeEntry(services, '2027-01-13', { fatigue: 4 });
   await saveTemplate(services, 'daily', ['pain']);
 
@@ -57,7 +59,7 @@ test('a module that was switched off keeps its column', async () => {
 });
 
 test('a draft that was never saved is a row with the status draft, in date order', async () => {
-  const services = await createDocumentationDiary({ dailyItems: ['pain'] });
+  const services = await createDiary({ dailyItems: ['pain'] });
   await storeEntry(services, '2027-01-13', { pain: 3 });
   await storePainDraft(services, '2027-01-12', 5);
 
@@ -70,7 +72,7 @@ test('a draft that was never saved is a row with the status draft, in date order
 });
 
 test('a saved entry with unsaved changes exports its saved values', async () => {
-  const services = await createDocumentationDiary({ dailyItems: ['pain'] });
+  const services = await createDiary({ dailyItems: ['pain'] });
   await storeEntry(services, '2027-01-13', { pain: 3 });
   await storePainDraft(services, '2027-01-13', 9);
 
@@ -80,7 +82,7 @@ test('a saved entry with unsaved changes exports its saved values', async () => 
 });
 
 test('an episode has its offset, count and detail answers', async () => {
-  const services = await createDocumentationDiary({ conditionCode: 'dravet_syndrome' });
+  const services = await createDiary({ conditionCode: 'dravet_syndrome' });
   await storeFinding(services, { episodeCount: 3, values: { injury: true } });
 
   const { findings } = await readExportedTables(services);
@@ -91,7 +93,7 @@ test('an episode has its offset, count and detail answers', async () => {
 });
 
 test('a lab value keeps its comparator', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   const labValue = { id: 'lab-1', name: 'CRP', comparator: '<', value: 0.5, unit: 'mg/L' };
   await storeFinding(services, {
     type: 'lab',
@@ -106,7 +108,7 @@ test('a lab value keeps its comparator', async () => {
 });
 
 test('a dose has its medicine, lot number and episode', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   const amount = { amount: 30, unit: 'mg' };
   const dosages = [{ ...amount, frequency: '', startDate: '2027-01-01', endDate: null }];
   await saveMedicine(services, { id: 'medicine-1', name: 'Icatibant', kind: 'as_needed', dosages });
@@ -135,7 +137,7 @@ test('a dose has its medicine, lot number and episode', async () => {
 
 test('the legend gives the label, type and unit of a custom key', async () => {
   const dailyItems = [{ label: 'Water', fieldType: 'number', unit: 'l' }];
-  const services = await createDocumentationDiary({ dailyItems });
+  const services = await createDiary({ dailyItems });
 
   const { modules } = await readExportedTables(services);
 

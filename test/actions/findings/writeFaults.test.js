@@ -4,8 +4,8 @@ import { sweepPhotos } from '../../../actions/findings/sweepPhotos';
 import { getFindingDraft } from '../../../db/findingDrafts';
 import { getFinding } from '../../../db/findings';
 import { createFinding } from '../../../lib/findings/createFinding';
+import { createDiary } from '../../support/diary';
 import { createLabValue } from '../../support/findings';
-import { createDocumentationDiary } from '../../support/research';
 import { listDistinctOutcomes } from '../../support/writeFaults';
 
 const OLD_FINDING = createFinding({
@@ -24,7 +24,7 @@ const OLD_STATE = { title: 'old', labResults: [12], photos: [1, 2] };
 const NEW_STATE = { title: 'new', labResults: [3], photos: [1, 3, 4] };
 
 async function createServices() {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await services.files.writeBytes('photos', 'kept.jpg', [1]);
   await services.files.writeBytes('photos', 'removed.jpg', [2]);
   await saveFinding(services, OLD_FINDING);

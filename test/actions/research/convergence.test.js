@@ -6,13 +6,9 @@ import { uploadPendingBatches } from '../../../actions/research/uploadPendingBat
 import { withdrawFromResearch } from '../../../actions/research/withdrawFromResearch';
 import { deleteFinding } from '../../../db/findings';
 import { addDays } from '../../../lib/dates';
-import {
-  createResearchDiary,
-  readResearchStatus,
-  removeEntry,
-  storeEntry,
-  storeFinding,
-} from '../../support/research';
+import { removeEntry, storeEntry } from '../../support/entries';
+import { storeFinding } from '../../support/findings';
+import { createResearchDiary, readResearchStatus } from '../../support/research';
 
 // Few days and findings, so that changes often hit a record that is already queued or sent.
 const day = fc.integer({ min: -2, max: 2 });

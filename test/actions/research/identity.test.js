@@ -9,13 +9,9 @@ import { withdrawFromResearch } from '../../../actions/research/withdrawFromRese
 import { insertResearchIdentity } from '../../../db/research/identity';
 import { queueExistingRecords } from '../../../db/research/queue';
 import { hashParticipantId } from '../../../lib/research/credentials';
-import {
-  createDocumentationDiary,
-  createResearchDiary,
-  giveConsent,
-  readResearchStatus,
-  storeEntry,
-} from '../../support/research';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
+import { createResearchDiary, giveConsent, readResearchStatus } from '../../support/research';
 
 const BACKUP_ID = '6f1c2a9e-3b4d-4e5f-8a7b-0c1d2e3f4a5b';
 
@@ -52,7 +48,7 @@ function restoreBackup(services, participantId) {
 
 describe('withdrawal', () => {
   test('several IDs can be pending, and a new consent keeps its own ID', async () => {
-    const services = await createDocumentationDiary();
+    const services = await createDiary();
     const withdrawnIds = [];
     for (let index = 0; index < 2; index += 1) {
       await giveConsent(services);
@@ -90,7 +86,7 @@ describe('withdrawal', () => {
 
 describe('reinstall', () => {
   async function reinstallApp({ secureStorage }) {
-    return { ...(await createDocumentationDiary()), secureStorage };
+    return { ...(await createDiary()), secureStorage };
   }
 
   test('an active ID that iOS kept is neither used nor withdrawn', async () => {
@@ -127,7 +123,7 @@ describe('reinstall', () => {
 
 describe('restore', () => {
   test('uploads under the restored ID start only after the user confirms', async () => {
-    const services = await createDocumentationDiary();
+    const services = await createDiary();
     await storeEntry(services, '2027-01-14', { pain: 1 });
     await restoreBackup(services, BACKUP_ID);
     await sendAllRequests(services);

@@ -3,14 +3,10 @@ import { uploadPendingBatches } from '../../../actions/research/uploadPendingBat
 import { applyStarterSet } from '../../../actions/setup/applyStarterSet';
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { addDays } from '../../../lib/dates';
-import {
-  createDocumentationDiary,
-  createLabValue,
-  createResearchDiary,
-  giveConsent,
-  storeEntry,
-  storeFinding,
-} from '../../support/research';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
+import { createLabValue, storeFinding } from '../../support/findings';
+import { createResearchDiary, giveConsent } from '../../support/research';
 
 const UUID_V4 = /^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
 
@@ -158,7 +154,7 @@ describe('condition', () => {
 
 describe('request size', () => {
   async function createHistory(dayCount, values, dailyItems) {
-    const services = await createDocumentationDiary({ dailyItems });
+    const services = await createDiary({ dailyItems });
     for (let index = 0; index < dayCount; index += 1) {
       await storeEntry(services, addDays('2025-01-01', index), values);
     }

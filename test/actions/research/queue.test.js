@@ -1,14 +1,13 @@
 import { uploadPendingBatches } from '../../../actions/research/uploadPendingBatches';
 import { getParticipantId } from '../../../actions/research/backupIdentity';
+import { createDiary } from '../../support/diary';
+import { removeEntry, storeEntry } from '../../support/entries';
+import { storeFinding } from '../../support/findings';
 import {
-  createDocumentationDiary,
   createResearchDiary,
   giveConsent,
   holdNextResponse,
   readResearchStatus,
-  removeEntry,
-  storeEntry,
-  storeFinding,
 } from '../../support/research';
 
 /** Makes the server's sequence number 50, as another phone with the same backup would. */
@@ -25,7 +24,7 @@ async function advanceServerSequence(services) {
 }
 
 test('documentation mode queues nothing', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
 
   await storeEntry(services, '2027-01-14', { pain: 1 });
   await storeFinding(services);
@@ -43,7 +42,7 @@ test('a save that rolls back queues nothing', async () => {
 });
 
 test('joining with history counts days from the first entry', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await storeEntry(services, '2027-01-12', { pain: 2 });
   await storeEntry(services, '2027-01-10', { pain: 1 });
   await storeFinding(services, { startAt: '2027-01-09T10:00:00+01:00' });
@@ -62,7 +61,7 @@ describe('after joining without history', () => {
   let services;
 
   beforeEach(async () => {
-    services = await createDocumentationDiary();
+    services = await createDiary();
     await storeEntry(services, '2027-01-10', { pain: 1 });
     await storeFinding(services);
     await giveConsent(services, { includesHistory: false });

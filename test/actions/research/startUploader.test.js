@@ -1,12 +1,8 @@
 import { retryUploads } from '../../../actions/research/retryUploads';
 import { startUploader } from '../../../actions/research/startUploader';
 import { withdrawFromResearch } from '../../../actions/research/withdrawFromResearch';
-import {
-  createResearchDiary,
-  holdNextResponse,
-  readResearchStatus,
-  storeEntry,
-} from '../../support/research';
+import { storeEntry } from '../../support/entries';
+import { createResearchDiary, holdNextResponse, readResearchStatus } from '../../support/research';
 
 let services;
 let server;

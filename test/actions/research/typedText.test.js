@@ -3,13 +3,10 @@ import fc from 'fast-check';
 import { uploadPendingBatches } from '../../../actions/research/uploadPendingBatches';
 import { applyStarterSet } from '../../../actions/setup/applyStarterSet';
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
-import {
-  createDocumentationDiary,
-  createLabValue,
-  giveConsent,
-  storeEntry,
-  storeFinding,
-} from '../../support/research';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
+import { createLabValue, storeFinding } from '../../support/findings';
+import { giveConsent } from '../../support/research';
 
 const MARKER = 'qzmarker';
 
@@ -85,7 +82,7 @@ async function fillDiary(services, text) {
 test('no request holds typed text, a date, a local ID or a reference range', async () => {
   await fc.assert(
     fc.asyncProperty(markedText, fc.boolean(), async (text, joinsFirst) => {
-      const services = await createDocumentationDiary();
+      const services = await createDiary();
       if (joinsFirst) await giveConsent(services, { sharesCondition: true });
       await fillDiary(services, text);
       if (!joinsFirst) await giveConsent(services, { sharesCondition: true });

@@ -2,8 +2,8 @@ import { sendPendingWithdrawals } from '../../../actions/research/sendPendingWit
 import { uploadPendingBatches } from '../../../actions/research/uploadPendingBatches';
 import { withdrawFromResearch } from '../../../actions/research/withdrawFromResearch';
 import { getProfile } from '../../../db/profile';
-import { readSavedValues } from '../../support/diary';
-import { createResearchDiary, readResearchStatus, storeEntry } from '../../support/research';
+import { readSavedValues, storeEntry } from '../../support/entries';
+import { createResearchDiary, readResearchStatus } from '../../support/research';
 import { listDistinctOutcomes } from '../../support/writeFaults';
 
 const SAVED_VALUES = { '2027-01-13': { pain: 2 }, '2027-01-14': { pain: 3 } };

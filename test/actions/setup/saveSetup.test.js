@@ -1,3 +1,4 @@
+import { loadSetup } from '../../../actions/setup/loadSetup';
 import { completeOnboarding, saveSetup } from '../../../actions/setup/saveSetup';
 import { upsertDraft } from '../../../db/entryDrafts';
 import { listModules, listUsedModuleKeys } from '../../../db/modules';
@@ -12,8 +13,10 @@ import {
   updateModule,
 } from '../../../lib/modules/setup';
 import { createTestDiary } from '../../support/createTestDiary';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
+import { storeFinding } from '../../support/findings';
 import { readActiveKeys, readTemplate } from '../../support/modules';
-import { createDocumentationDiary, storeEntry, storeFinding } from '../../support/research';
 import { runWithEachWriteFailing } from '../../support/writeFaults';
 
 const WATER = { label: 'Water', fieldType: 'number', unit: 'ml' };
@@ -31,7 +34,7 @@ async function readModule(key) {
 }
 
 beforeEach(async () => {
-  services = await createDocumentationDiary({ dailyItems: ['pain', 'fatigue', WATER] });
+  services = await createDiary({ dailyItems: ['pain', 'fatigue', WATER] });
 });
 
 describe('template versions', () => {

@@ -9,15 +9,16 @@ import {
   findModule,
   removeModule,
 } from '../../../lib/modules/setup';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
 import { readTemplate } from '../../support/modules';
-import { createDocumentationDiary, storeEntry } from '../../support/research';
 import { listDistinctOutcomes } from '../../support/writeFaults';
 
 const WATER = { label: 'Water', fieldType: 'number', unit: 'ml' };
 const UNUSED = { label: 'Unused', fieldType: 'boolean' };
 
 async function createServices() {
-  const services = await createDocumentationDiary({ dailyItems: ['pain', WATER, UNUSED] });
+  const services = await createDiary({ dailyItems: ['pain', WATER, UNUSED] });
   await storeEntry(services, '2027-01-13', { pain: 2, custom_1: 1500 });
   return services;
 }

@@ -1,20 +1,19 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { updateMode } from '../../../db/profile';
-import { createTestDiary } from '../../support/createTestDiary';
+import { pressButton, pressControl } from '../../support/controls';
+import { createDiary } from '../../support/diary';
 import { renderApp } from '../../support/renderApp';
-import { seedOnboarding } from '../../support/seedOnboarding';
 
 async function openAboutScreen(mode = 'documentation') {
-  const services = await createTestDiary();
-  await seedOnboarding(services);
+  const services = await createDiary();
   await services.database.write((connection) =>
     updateMode(connection, { mode, birthYearRange: null }),
   );
   await renderApp({ services });
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-  await userEvent.press(screen.getByRole('button', { name: /^Privacy/ }));
+  await pressControl('tab', 'Settings');
+  await pressButton(/^Privacy/);
 }
 
 test('the screen says that Okapi gives no medical advice', async () => {

@@ -4,7 +4,7 @@ import { getSettings } from '../../../db/settings';
 import { createFilledDiary, inspectBytes } from '../../support/backups';
 import { enterText, pressButton, setSwitch } from '../../support/controls';
 import { flushPromises, renderApp, restartApp } from '../../support/renderApp';
-import { openSettingsRow } from '../../support/settingsScreen';
+import { openSettingsRow } from '../../support/settingsScreens';
 import { pressDialogButton } from '../../support/systemUi';
 
 let services;
@@ -12,8 +12,6 @@ let services;
 beforeEach(async () => {
   services = await createFilledDiary();
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 const getLastBackupAt = async () => (await services.database.read(getSettings)).lastBackupAt;
 
@@ -93,7 +91,7 @@ test('the result names the photos that were missing', async () => {
 });
 
 test('a full disk shows an error and keeps the password', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation();
   await fillPasswords();
   services.files.failWrites(3);
 

@@ -6,15 +6,13 @@ import { enterText, pressButton, pressControl } from '../../support/controls';
 import { createReminderDiary } from '../../support/reminders';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { giveConsent } from '../../support/research';
-import { openSettingsRow } from '../../support/settingsScreen';
+import { openSettingsRow } from '../../support/settingsScreens';
 
 let services;
 
 beforeEach(async () => {
   services = await createFilledDiary();
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 const countEntries = async () => (await services.database.read(getDiarySummary)).entryCount;
 
@@ -63,7 +61,7 @@ test('the screen offers a backup first', async () => {
 });
 
 test('a failed write says that nothing was deleted', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation();
   await openSettingsRow(services, 'Delete all data');
   services.databaseFaults.shouldFailWrites = true;
 
@@ -74,7 +72,7 @@ test('a failed write says that nothing was deleted', async () => {
 });
 
 test('a failed cleanup is reported, and finishes at the next launch', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation();
   await services.files.writeBytes('videos', 'tutorial.mp4', [1]);
   await openSettingsRow(services, 'Delete all data');
   jest.spyOn(services.files, 'clear').mockRejectedValue(new Error('EBUSY'));

@@ -13,7 +13,7 @@ import { createTestDiary } from '../../support/createTestDiary';
 import { createReminderDiary, deliverAt } from '../../support/reminders';
 import { flushPromises, renderApp } from '../../support/renderApp';
 import { giveConsent } from '../../support/research';
-import { openSettingsRow } from '../../support/settingsScreen';
+import { openSettingsRow } from '../../support/settingsScreens';
 import { pressDialogButton } from '../../support/systemUi';
 
 let services;
@@ -23,8 +23,6 @@ beforeEach(async () => {
   services = await createFilledDiary({ note: 'On the phone', photos: [[1]] });
   source = await createFilledDiary({ note: 'From the backup', photos: [[2], [3]] });
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 async function chooseFile(bytes) {
   services.documents.setFileToPick({ name: 'diary.okapi', bytes });
@@ -141,7 +139,7 @@ test('the message for an oversized file states the limit', async () => {
 });
 
 test('a full disk shows an error and keeps the diary', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation();
   await chooseFile(await createBackupBytes(source));
   await pressButton('Restore this backup');
   services.files.failWrites(2);

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../support/controls';
 import { readExportedTables } from '../../support/csv';
-import { createDiary, readSavedValues } from '../../support/diary';
+import { createDiary } from '../../support/diary';
 import { renderEditor } from '../../support/diaryScreens';
+import { readSavedValues } from '../../support/entries';
 import { renderApp, restartApp } from '../../support/renderApp';
 
 const GERMAN_LOCALE = { languageCode: 'de', regionCode: 'DE' };

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText, pressButton, pressRadio } from '../../support/controls';
 import { readExportedTables } from '../../support/csv';
-import { enterText, pressButton } from '../../support/controls';
-import { readDraftDates, readSavedValues } from '../../support/diary';
-import { pressRadio, renderEditor } from '../../support/diaryScreens';
+import { renderEditor } from '../../support/diaryScreens';
+import { readDraftDates, readSavedValues } from '../../support/entries';
 import { flushPromises, restartApp } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 

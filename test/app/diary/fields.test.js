@@ -1,10 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { enterText, pressButton, pressControl, pressRadio } from '../../support/controls';
 import { readExportedTables } from '../../support/csv';
-import { enterText, pressButton, pressControl } from '../../support/controls';
-import { readSavedValues } from '../../support/diary';
-import { pressRadio, renderEditor, withinField } from '../../support/diaryScreens';
+import { renderEditor, withinField } from '../../support/diaryScreens';
+import { readSavedValues } from '../../support/entries';
 import { pickDateTime } from '../../support/systemUi';
 
 const TODAY = '2027-01-14';

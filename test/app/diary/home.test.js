@@ -1,11 +1,11 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { listDates } from '../../../lib/dates';
-import { pressButton } from '../../support/controls';
+import { pressButton, pressRadio } from '../../support/controls';
 import { createDiary } from '../../support/diary';
-import { pressRadio, renderHome } from '../../support/diaryScreens';
+import { renderHome } from '../../support/diaryScreens';
+import { storeFinding } from '../../support/findings';
 import { flushPromises, setAppState } from '../../support/renderApp';
-import { storeFinding } from '../../support/research';
 
 async function renderHomeAt(timestamp, entries) {
   const services = await createDiary({ entries });

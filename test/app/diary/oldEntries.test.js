@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertModule } from '../../../db/modules';
-import { pressButton } from '../../support/controls';
-import { createDiary, readSavedValues } from '../../support/diary';
-import { pressRadio, renderHome } from '../../support/diaryScreens';
+import { pressButton, pressRadio } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { renderHome } from '../../support/diaryScreens';
+import { readSavedValues } from '../../support/entries';
 import { readTemplate } from '../../support/modules';
 
 const DATE = '2027-01-10';

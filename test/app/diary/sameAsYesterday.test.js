@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/controls';
-import { createDiary, readSavedValues } from '../../support/diary';
-import { pressRadio, renderEditor, renderHome, withinField } from '../../support/diaryScreens';
+import { pressButton, pressRadio } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { renderEditor, renderHome, withinField } from '../../support/diaryScreens';
+import { readSavedValues } from '../../support/entries';
 
 const TODAY = '2027-01-14';
 const YESTERDAY = '2027-01-13';

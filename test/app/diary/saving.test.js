@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/controls';
-import { createDiary, readDraftDates, readSavedValues } from '../../support/diary';
-import { pressRadio, renderEditor, renderHome } from '../../support/diaryScreens';
+import { pressButton, pressRadio } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { renderEditor, renderHome } from '../../support/diaryScreens';
+import { readDraftDates, readSavedValues } from '../../support/entries';
 import { flushPromises, setAppState } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
@@ -74,8 +75,7 @@ test.each([
 });
 
 describe('on a full disk', () => {
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-  afterEach(() => console.warn.mockRestore());
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 
   async function answerOnFullDisk() {
     const services = await renderEditor();

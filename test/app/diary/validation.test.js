@@ -1,10 +1,11 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { readExportedTables } from '../../support/csv';
 import { enterText, pressButton } from '../../support/controls';
-import { createDiary, readDraftDates, readSavedValues } from '../../support/diary';
+import { readExportedTables } from '../../support/csv';
+import { createDiary } from '../../support/diary';
 import { renderEditor, withinField } from '../../support/diaryScreens';
+import { readDraftDates, readSavedValues } from '../../support/entries';
 import { renderApp } from '../../support/renderApp';
 
 const dailyItems = ['temperature_c', 'weight_kg'];

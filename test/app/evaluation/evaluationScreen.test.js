@@ -2,15 +2,17 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertDraft } from '../../../db/entryDrafts';
-import { pressButton, pressControl } from '../../support/controls';
-import { openEvaluationTab } from '../../support/evaluationScreen';
+import { pressButton, pressRadio } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
+import { openEvaluationTab } from '../../support/evaluationScreens';
+import { storeFinding } from '../../support/findings';
 import { readTemplate } from '../../support/modules';
-import { createDocumentationDiary, storeEntry, storeFinding } from '../../support/research';
 import { pickDateTime } from '../../support/systemUi';
 
 /** Pain was 9 on 1 January, 5 on the 12th and 7 on the 14th. */
 async function createPainDiary() {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await storeEntry(services, '2027-01-01', { pain: 9 });
   await storeEntry(services, '2027-01-12', { pain: 5 });
   await storeEntry(services, '2027-01-14', { pain: 7 });
@@ -25,7 +27,7 @@ async function setRangeBound(label, date) {
 }
 
 test('an empty period says so and offers no export', async () => {
-  await openEvaluationTab(await createDocumentationDiary());
+  await openEvaluationTab(await createDiary());
 
   expect(await screen.findByText('Not enough data in this period.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Export PDF' })).toBeNull();
@@ -41,7 +43,7 @@ test('the default period is 30 days', async () => {
 test('"7 days" leaves out older entries', async () => {
   await openEvaluationTab(await createPainDiary());
 
-  await pressControl('radio', '7 days');
+  await pressRadio('7 days');
 
   expect(await findPainChart()).toHaveAccessibleName(
     'Chart of Pain: average 6 · Min 5 · max 7 · 2 days',
@@ -50,7 +52,7 @@ test('"7 days" leaves out older entries', async () => {
 
 test('a custom range that ends before it starts is refused', async () => {
   await openEvaluationTab(await createPainDiary());
-  await pressControl('radio', 'Custom');
+  await pressRadio('Custom');
 
   await setRangeBound('To', '2026-12-01');
 
@@ -60,7 +62,7 @@ test('a custom range that ends before it starts is refused', async () => {
 
 test('a custom range includes both of its dates', async () => {
   await openEvaluationTab(await createPainDiary());
-  await pressControl('radio', 'Custom');
+  await pressRadio('Custom');
 
   await setRangeBound('From', '2027-01-01');
   await setRangeBound('To', '2027-01-12');
@@ -75,8 +77,8 @@ test('"Since the last doctor visit" ignores the visits of today and later', asyn
   }
   await openEvaluationTab(services);
 
-  await pressControl('radio', 'Custom');
-  await pressControl('radio', 'Since the last doctor visit');
+  await pressRadio('Custom');
+  await pressRadio('Since the last doctor visit');
 
   expect(await screen.findByText('5 Jan – 14 Jan')).toBeOnTheScreen();
 });
@@ -112,7 +114,7 @@ test('an archived module keeps its chart', async () => {
 });
 
 test('yes/no answers are counted', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await storeEntry(services, '2027-01-13', { medication_taken: false });
 
   await openEvaluationTab(services);
@@ -121,7 +123,7 @@ test('yes/no answers are counted', async () => {
 });
 
 test('a text module lists three answers and more on request', async () => {
-  const services = await createDocumentationDiary({ dailyItems: ['free_note'] });
+  const services = await createDiary({ dailyItems: ['free_note'] });
   for (const day of [10, 11, 12, 13]) {
     await storeEntry(services, `2027-01-${day}`, { free_note: `Note ${day}` });
   }
@@ -154,7 +156,7 @@ test('the preceding period is shown with its recorded days', async () => {
   await storeFinding(services);
   await openEvaluationTab(services);
 
-  await pressControl('radio', '7 days');
+  await pressRadio('7 days');
 
   expect(
     await screen.findByText('Before: 1 Jan 2027 – 7 Jan 2027, 1 of 7 days recorded'),
@@ -162,7 +164,7 @@ test('the preceding period is shown with its recorded days', async () => {
 });
 
 test('a finding of the timeline opens its editor', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await storeFinding(services, { type: 'imaging', title: 'Ultrasound' });
   await openEvaluationTab(services);
 
@@ -177,7 +179,7 @@ test('a failed load can be retried', async () => {
   await openEvaluationTab(services);
   await findPainChart();
   services.databaseFaults.shouldFailReads = true;
-  await pressControl('radio', '7 days');
+  await pressRadio('7 days');
   await screen.findByText('This could not be loaded');
 
   services.databaseFaults.shouldFailReads = false;

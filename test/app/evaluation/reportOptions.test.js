@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, pressButton, setSwitch } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
 import { getReportText } from '../../support/evaluation';
-import { exportPdf, openEvaluationTab } from '../../support/evaluationScreen';
-import { createDocumentationDiary, storeEntry } from '../../support/research';
+import { exportPdf, openEvaluationTab } from '../../support/evaluationScreens';
 import { pressDialogButton } from '../../support/systemUi';
 
 async function openDiaryWithEntry() {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await storeEntry(services, '2027-01-14', { pain: 5, mood: 2 });
   await openEvaluationTab(services);
   return services;

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/controls';
-import { exportThroughSettings } from '../../support/csv';
+import { createDiary } from '../../support/diary';
 import { renderApp } from '../../support/renderApp';
-import { createDocumentationDiary } from '../../support/research';
+import { exportThroughSettings } from '../../support/settingsScreens';
 import { pressDialogButton } from '../../support/systemUi';
 
 async function exportOnFullDisk() {
-  const { services } = await renderApp({ services: await createDocumentationDiary() });
+  const { services } = await renderApp({ services: await createDiary() });
   jest.spyOn(console, 'warn').mockImplementation();
   services.files.failWrites(2);
   await exportThroughSettings();
@@ -15,7 +15,7 @@ async function exportOnFullDisk() {
 }
 
 test('an export opens the share sheet with a dated entries file', async () => {
-  const { services } = await renderApp({ services: await createDocumentationDiary() });
+  const { services } = await renderApp({ services: await createDiary() });
 
   await exportThroughSettings();
 
@@ -28,7 +28,7 @@ test.each([
   ['Share Findings', 'okapi-findings-2027-01-14.csv'],
   ['Share Lab values', 'okapi-lab-values-2027-01-14.csv'],
 ])('"%s" shares %s', async (buttonName, expectedName) => {
-  const { services } = await renderApp({ services: await createDocumentationDiary() });
+  const { services } = await renderApp({ services: await createDiary() });
   await exportThroughSettings();
 
   await pressButton(buttonName);
@@ -37,7 +37,7 @@ test.each([
 });
 
 test('an export shows its time', async () => {
-  await renderApp({ services: await createDocumentationDiary() });
+  await renderApp({ services: await createDiary() });
 
   await exportThroughSettings();
 

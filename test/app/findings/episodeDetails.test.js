@@ -1,20 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
-import { enterText, pressButton, pressControl, setSwitch } from '../../support/controls';
-import {
-  createFindingsDiary,
-  openNewFinding,
-  openSavedFinding,
-  readFindings,
-  seedFindings,
-} from '../../support/findings';
+import { enterText, pressButton, pressRadio, setSwitch } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { readFindings, storeFindings } from '../../support/findings';
+import { openNewFinding, openSavedFinding } from '../../support/findingScreens';
 import { pickDateTime } from '../../support/systemUi';
 
 const PULSE_QUESTION = { label: 'Pulse', fieldType: 'number', min: 30, max: 250 };
 
 async function createDiaryWithQuestion() {
-  const services = await createFindingsDiary({ conditionCode: 'dravet_syndrome' });
+  const services = await createDiary({ conditionCode: 'dravet_syndrome' });
   const template = await saveTemplate(services, 'episode', [PULSE_QUESTION]);
   return { services, moduleId: template.modules[0].id };
 }
@@ -25,9 +21,9 @@ test('an episode is recorded afterwards with its duration, severity, count and a
 
   await pressButton(/^Start time/);
   await pickDateTime('06:15');
-  await pressControl('radio', 'Duration');
+  await pressRadio('Duration');
   await enterText('Seconds', '40');
-  await pressControl('radio', 'Severity 7');
+  await pressRadio('Severity 7');
   await pressButton('One more');
   await enterText('Pulse', '120');
   await pressButton('Save');
@@ -56,9 +52,7 @@ test('an invalid answer blocks saving with its message', async () => {
 
 test('the answer to an archived question shows and survives a save', async () => {
   const { services, moduleId } = await createDiaryWithQuestion();
-  await seedFindings(services, [
-    { type: 'episode', title: 'Seizure', values: { [moduleId]: 120 } },
-  ]);
+  await storeFindings(services, [{ type: 'episode', title: 'Seizure', values: { custom_1: 120 } }]);
   await saveTemplate(services, 'episode', [{ label: 'Fell', fieldType: 'boolean' }]);
   await openSavedFinding(services, 'Seizure');
   expect(screen.getByLabelText('Pulse')).toHaveDisplayValue('120');
@@ -76,7 +70,7 @@ test('changing the type warns that the answers are not saved', async () => {
   await openNewFinding(services);
   await enterText('Pulse', '120');
 
-  await pressControl('radio', 'Other');
+  await pressRadio('Other');
 
   expect(screen.getByText(/only saved with an episode/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/controls';
-import { createFindingsDiary, readFindings } from '../../support/findings';
+import { createDiary } from '../../support/diary';
+import { readFindings } from '../../support/findings';
 import { flushPromises, renderApp, restartApp } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
@@ -13,7 +14,7 @@ const STALE_EPISODE = {
 };
 
 async function openHome(findings) {
-  const services = await createFindingsDiary({ conditionCode: 'dravet_syndrome', findings });
+  const services = await createDiary({ conditionCode: 'dravet_syndrome', findings });
   await renderApp({ services });
   return services;
 }

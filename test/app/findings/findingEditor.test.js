@@ -1,17 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../support/controls';
-import {
-  createFindingsDiary,
-  openNewFinding,
-  openSavedFinding,
-  readFindings,
-} from '../../support/findings';
+import { createDiary } from '../../support/diary';
+import { readFindings } from '../../support/findings';
+import { openNewFinding, openSavedFinding } from '../../support/findingScreens';
 import { flushPromises, restartApp } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
 async function openNewVisit() {
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   await openNewFinding(services, 'Doctor visit');
   await enterText('Title', 'Neurology');
   await enterText('Description', 'Ask about sleep');
@@ -48,7 +45,7 @@ test('an end before the start is refused until it is corrected', async () => {
 });
 
 test('the description stops at 2,000 characters and shows a counter', async () => {
-  await openNewFinding(await createFindingsDiary());
+  await openNewFinding(await createDiary());
 
   await enterText('Description', 'a'.repeat(2000));
 
@@ -99,7 +96,7 @@ test('leaving with changes asks first', async () => {
 });
 
 test('leaving without changes does not ask', async () => {
-  await openSavedFinding(await createFindingsDiary({ findings: [{}] }), 'Check-up');
+  await openSavedFinding(await createDiary({ findings: [{}] }), 'Check-up');
 
   await pressButton('Back');
 
@@ -117,7 +114,7 @@ test('discarded input does not return at the next launch', async () => {
 });
 
 test('unsaved changes to a finding return after the process ends', async () => {
-  const services = await createFindingsDiary({ findings: [{}] });
+  const services = await createDiary({ findings: [{}] });
   await openSavedFinding(services, 'Check-up');
   await enterText('Title', 'Neurology');
 
@@ -129,7 +126,7 @@ test('unsaved changes to a finding return after the process ends', async () => {
 
 test('editing the title in another time zone moves neither time', async () => {
   const times = { startAt: '2027-01-12T23:59:45-05:00', endAt: '2027-01-13T00:00:25-05:00' };
-  const services = await createFindingsDiary({
+  const services = await createDiary({
     findings: [{ type: 'episode', title: 'Seizure', ...times }],
   });
   await openSavedFinding(services, 'Seizure');
@@ -144,7 +141,7 @@ test.each([
   ['Delete', 0],
   ['Cancel', 1],
 ])('answering the deletion question with %s leaves %s findings', async (answer, findingCount) => {
-  const services = await createFindingsDiary({ findings: [{}] });
+  const services = await createDiary({ findings: [{}] });
   await openSavedFinding(services, 'Check-up');
 
   fireEvent.press(screen.getByRole('button', { name: 'Delete finding' }));

@@ -1,8 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { addDays } from '../../../lib/dates';
-import { pressButton, pressControl } from '../../support/controls';
-import { createFindingsDiary, createLabValue, openFindingsTab } from '../../support/findings';
+import { pressButton, pressControl, pressRadio } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { createLabValue } from '../../support/findings';
+import { openFindingsTab } from '../../support/findingScreens';
 import { flushPromises, renderApp } from '../../support/renderApp';
 
 const FINDINGS = [
@@ -22,13 +24,13 @@ function listTexts(pattern) {
 }
 
 test('an empty list says that no findings are recorded', async () => {
-  await openFindingsTab(await createFindingsDiary());
+  await openFindingsTab(await createDiary());
 
   expect(screen.getByText('No findings recorded.')).toBeOnTheScreen();
 });
 
 test('findings are listed newest first under their months', async () => {
-  await openFindingsTab(await createFindingsDiary({ findings: FINDINGS }));
+  await openFindingsTab(await createDiary({ findings: FINDINGS }));
 
   expect(listTexts(/^(January|December 2026|Fever|Check-up|Ultrasound)$/)).toEqual([
     'January',
@@ -40,7 +42,7 @@ test('findings are listed newest first under their months', async () => {
 });
 
 test('a row shows the duration and a severity of 0', async () => {
-  await openFindingsTab(await createFindingsDiary({ findings: FINDINGS }));
+  await openFindingsTab(await createDiary({ findings: FINDINGS }));
 
   const name = 'Fever, Episode, 12 Jan, 06:40 · lasted 14 h, Severity 0';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
@@ -51,7 +53,7 @@ test('a row shows two out-of-range values and counts the others', async () => {
     createLabValue({ id: 'inside', name: 'SAA', value: 3 }),
     ...['CRP', 'ALT', 'AST'].map((name) => createLabValue({ id: name, name })),
   ];
-  await openFindingsTab(await createFindingsDiary({ findings: [{ labValues }] }));
+  await openFindingsTab(await createDiary({ findings: [{ labValues }] }));
 
   expect(listTexts(/range$/)).toEqual([
     'CRP 12 mg/L · Above range',
@@ -61,16 +63,16 @@ test('a row shows two out-of-range values and counts the others', async () => {
 });
 
 test('a filter chip keeps only the findings of its type', async () => {
-  await openFindingsTab(await createFindingsDiary({ findings: FINDINGS }));
+  await openFindingsTab(await createDiary({ findings: FINDINGS }));
 
-  await pressControl('radio', 'Imaging');
+  await pressRadio('Imaging');
 
   expect(listTexts(/^(Fever|Check-up|Ultrasound)$/)).toEqual(['Ultrasound']);
 });
 
 test('a filter without matches offers all findings', async () => {
-  await openFindingsTab(await createFindingsDiary({ findings: FINDINGS }));
-  await pressControl('radio', 'Lab result');
+  await openFindingsTab(await createDiary({ findings: FINDINGS }));
+  await pressRadio('Lab result');
   expect(screen.getByText('No lab results recorded.')).toBeOnTheScreen();
 
   await pressButton('Show all findings');
@@ -79,8 +81,8 @@ test('a filter without matches offers all findings', async () => {
 });
 
 test('a new finding takes the type of the selected filter', async () => {
-  await openFindingsTab(await createFindingsDiary({ findings: FINDINGS }));
-  await pressControl('radio', 'Imaging');
+  await openFindingsTab(await createDiary({ findings: FINDINGS }));
+  await pressRadio('Imaging');
 
   await pressButton('Add a finding');
 
@@ -91,7 +93,7 @@ test('the next page loads at the end of the list', async () => {
   const findings = Array.from({ length: 25 }, (_, index) => ({
     startAt: `${addDays('2027-01-12', -index)}T08:00:00+01:00`,
   }));
-  await openFindingsTab(await createFindingsDiary({ findings }));
+  await openFindingsTab(await createDiary({ findings }));
   expect(screen.getByTestId('finding-list').props.data).toHaveLength(20);
 
   await fireEventAsync(screen.getByTestId('finding-list'), 'endReached');
@@ -102,7 +104,7 @@ test('the next page loads at the end of the list', async () => {
 
 test('a failed read can be retried', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
-  const services = await createFindingsDiary({ findings: FINDINGS });
+  const services = await createDiary({ findings: FINDINGS });
   await renderApp({ services });
   services.databaseFaults.shouldFailReads = true;
   await pressControl('tab', 'Findings');
@@ -114,7 +116,7 @@ test('a failed read can be retried', async () => {
 });
 
 test('the header button opens the search in findings', async () => {
-  await openFindingsTab(await createFindingsDiary({ findings: FINDINGS }));
+  await openFindingsTab(await createDiary({ findings: FINDINGS }));
 
   await pressButton('Search findings');
 

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton, pressControl } from '../../support/controls';
-import {
-  createFindingsDiary,
-  createLabValue,
-  openNewFinding,
-  openSavedFinding,
-  readFindings,
-} from '../../support/findings';
+import { createDiary } from '../../support/diary';
+import { createLabValue, readFindings } from '../../support/findings';
+import { openNewFinding, openSavedFinding } from '../../support/findingScreens';
 
 async function openNewLabValue(diaryOptions) {
-  const services = await createFindingsDiary(diaryOptions);
+  const services = await createDiary(diaryOptions);
   await openNewFinding(services, 'Lab result');
   await pressButton('Blood test');
   await pressButton('Add a lab value');
@@ -78,7 +74,7 @@ test('a lower bound above the upper one is refused and the input stays', async (
 
 test('the flag of a saved value follows an edit', async () => {
   await openSavedFinding(
-    await createFindingsDiary({ findings: [{ labValues: [createLabValue()] }] }),
+    await createDiary({ findings: [{ labValues: [createLabValue()] }] }),
     'Check-up',
   );
   await pressButton(/^CRP 12 mg\/L/);

@@ -1,18 +1,15 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../support/controls';
-import {
-  createFindingsDiary,
-  openNewFinding,
-  openSavedFinding,
-  readFindings,
-} from '../../support/findings';
+import { createDiary } from '../../support/diary';
+import { readFindings } from '../../support/findings';
+import { openNewFinding, openSavedFinding } from '../../support/findingScreens';
 import { flushPromises, renderApp, restartApp, setAppState } from '../../support/renderApp';
 import { pressDialogButton } from '../../support/systemUi';
 
 async function createDiaryWithPhotos() {
   const attachments = ['a', 'b'].map((id) => ({ id, fileName: `${id}.jpg` }));
-  const services = await createFindingsDiary({ findings: [{ attachments }] });
+  const services = await createDiary({ findings: [{ attachments }] });
   for (const { fileName } of attachments) await services.files.createFile('photos', fileName);
   return services;
 }
@@ -24,7 +21,7 @@ async function confirmButton(name, answer) {
 }
 
 test('a picker that returns six photos adds five and explains the limit', async () => {
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   const { pickPhotos } = services.photoPicker;
   services.photoPicker.setSelectionCount(6);
   services.photoPicker.pickPhotos = () => pickPhotos(6);
@@ -38,7 +35,7 @@ test('a picker that returns six photos adds five and explains the limit', async 
 });
 
 test('discarding a new finding removes its photo file', async () => {
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   await openNewFinding(services);
   await pressButton('Take photo');
 
@@ -48,7 +45,7 @@ test('discarding a new finding removes its photo file', async () => {
 });
 
 test('a photo that arrives after the editor was left is not kept', async () => {
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   const uris = await services.photoPicker.takePhoto();
   let deliverUris;
   services.photoPicker.takePhoto = () => new Promise((resolve) => (deliverUris = resolve));
@@ -64,7 +61,7 @@ test('a photo that arrives after the editor was left is not kept', async () => {
 
 test('a photo survives a failed save and is stored by the next one', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   await openNewFinding(services);
   await pressButton('Take photo');
   services.databaseFaults.shouldFailWrites = true;
@@ -79,7 +76,7 @@ test('a photo survives a failed save and is stored by the next one', async () =>
 
 test('a failed import shows a message and leaves no file', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   await openNewFinding(services);
   services.photoPicker.setSelectionCount(2);
   // Two temporary files and the first import succeed.
@@ -133,7 +130,7 @@ test('a launch removes only the unreferenced photo files', async () => {
 });
 
 test('the input and all photos return when the process ends while the camera is open', async () => {
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   await openNewFinding(services, 'Lab result');
   await enterText('Title', 'Blood test');
   await pressButton('Choose photos');
@@ -150,7 +147,7 @@ test('the input and all photos return when the process ends while the camera is 
 });
 
 test('a denied camera permission hides only the camera button and links to the settings', async () => {
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   const openAppSettings = jest.spyOn(services.systemSettings, 'openAppSettings');
   services.photoPicker.setPromptAnswer('denied');
   await openNewFinding(services);
@@ -164,7 +161,7 @@ test('a denied camera permission hides only the camera button and links to the s
 });
 
 test('the camera button returns once the permission is granted in the settings', async () => {
-  const services = await createFindingsDiary();
+  const services = await createDiary();
   services.photoPicker.setPermission('denied');
   await openNewFinding(services);
 

@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
-import { enterText, pressButton, pressControl } from '../../support/controls';
-import { createFindingsDiary, openNewFinding, readFindings } from '../../support/findings';
+import { enterText, pressButton, pressRadio } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { readFindings } from '../../support/findings';
+import { openNewFinding } from '../../support/findingScreens';
 
 let services;
 let moduleId;
 
 // The only answer to the question is in the open editor.
 beforeEach(async () => {
-  services = await createFindingsDiary();
+  services = await createDiary();
   const template = await saveTemplate(services, 'episode', [
     { label: 'Pulse', fieldType: 'number' },
   ]);
@@ -40,7 +42,7 @@ test('a new unit does not change the meaning of the answer in the open editor', 
 });
 
 test('a new type keeps the answer in the open editor', async () => {
-  await pressControl('radio', 'Time of day');
+  await pressRadio('Time of day');
   await pressButton('Done');
 
   await pressButton('Save');

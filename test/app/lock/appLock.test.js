@@ -1,17 +1,16 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { updateSettings } from '../../../db/settings';
-import { createTestDiary } from '../../support/createTestDiary';
+import { pressButton, pressControl } from '../../support/controls';
+import { createDiary } from '../../support/diary';
 import { flushPromises, renderApp, restartApp, setAppState } from '../../support/renderApp';
-import { seedOnboarding } from '../../support/seedOnboarding';
 
 const queryLockScreen = () => screen.queryByText('Okapi is locked');
 const queryDiary = () => screen.queryByRole('tab', { name: 'Diary' });
 const getLockSwitch = () => screen.getByRole('switch', { name: 'App lock' });
 
 async function launchApp({ isAppLockEnabled = true, result = 'success', hasPasscode = true } = {}) {
-  const services = await createTestDiary();
-  await seedOnboarding(services, { dailyItems: ['weight_kg'] });
+  const services = await createDiary({ dailyItems: ['weight_kg'] });
   await services.database.write((connection) => updateSettings(connection, { isAppLockEnabled }));
   services.authenticator.setResult(result);
   services.authenticator.setAvailable(hasPasscode);
@@ -28,14 +27,13 @@ async function leaveApp(services, minuteCount) {
 }
 
 async function setLockSwitch(value) {
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
   fireEvent(getLockSwitch(), 'valueChange', value);
   await flushPromises();
 }
 
 test('the lock is off by default', async () => {
-  const services = await createTestDiary();
-  await seedOnboarding(services);
+  const services = await createDiary();
   await renderApp({ services });
 
   await leaveApp(services, 60);
@@ -84,7 +82,7 @@ test('turning the lock off shows the app switcher content again', async () => {
 test.each([['failed'], [new Error('LocalAuthentication is unavailable')]])(
   'the result %s keeps the diary unmounted and says so',
   async (result) => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest.spyOn(console, 'warn').mockImplementation();
     await launchApp({ result });
 
     expect(screen.getByRole('alert')).toHaveTextContent('That did not work. Please try again.');
@@ -103,7 +101,7 @@ test('a cancelled prompt is not repeated on a return to the app', async () => {
 test("removing the phone's passcode does not lock the user out", async () => {
   await launchApp({ result: 'failed', hasPasscode: false });
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
 
   expect(await screen.findByText('Paused while your phone has no passcode')).toBeOnTheScreen();
 });
@@ -147,12 +145,12 @@ test('the inactive state does not lock', async () => {
 
 test('the open screen and its typed text survive a lock', async () => {
   const services = await launchApp();
-  await userEvent.press(await screen.findByRole('button', { name: 'New entry' }));
+  await pressButton('New entry');
   await userEvent.paste(await screen.findByLabelText(/^Weight/), '71,');
 
   await leaveApp(services, 5);
   services.authenticator.setResult('success');
-  await userEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  await pressButton('Unlock');
 
   expect(await screen.findByDisplayValue('71,')).toBeOnTheScreen();
 });

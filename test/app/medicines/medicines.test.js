@@ -1,11 +1,11 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { saveMedicine } from '../../../actions/medicines/saveMedicine';
 import { listDoses } from '../../../db/doses';
 import { listMedicines } from '../../../db/medicines';
-import { enterText, pressButton } from '../../support/controls';
+import { enterText, pressButton, pressControl } from '../../support/controls';
+import { createDiary } from '../../support/diary';
 import { renderApp } from '../../support/renderApp';
-import { createDocumentationDiary } from '../../support/research';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
 const NAPROXEN = {
@@ -15,10 +15,10 @@ const NAPROXEN = {
 };
 
 async function openMedicines(medicine) {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   if (medicine) await saveMedicine(services, medicine);
   await renderApp({ services });
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
   await pressButton('Medicines');
   return services;
 }

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listReminders } from '../../../db/reminders';
 import { pressButton, pressControl, setSwitch } from '../../support/controls';
-import { createReminderDiary, storePainEntry } from '../../support/reminders';
+import { storeEntry } from '../../support/entries';
+import { createReminderDiary } from '../../support/reminders';
 import { flushPromises, renderApp, setAppState } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
@@ -85,7 +86,7 @@ test('a third reminder removes the add button', async () => {
 
 test("the next reminder is tomorrow's once today is done", async () => {
   const services = await createReminderDiary([{}]);
-  await storePainEntry(services, '2027-01-14');
+  await storeEntry(services, '2027-01-14', { pain: 6 });
 
   await openReminders(services);
 

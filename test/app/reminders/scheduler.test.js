@@ -1,16 +1,17 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../../db/settings';
-import { createReminderDiary, deliverAt, storePainEntry } from '../../support/reminders';
-import { flushPromises, renderApp, restartApp, terminateApp } from '../../support/renderApp';
+import { pressButton, pressRadio } from '../../support/controls';
+import { storeEntry } from '../../support/entries';
+import { createReminderDiary, deliverAt } from '../../support/reminders';
+import { renderApp, restartApp, terminateApp } from '../../support/renderApp';
 
 const TODAY_AT_20 = '2027-01-14T20:00:00+01:00';
 
 async function saveTodaysEntry() {
-  await userEvent.press(await screen.findByRole('button', { name: 'New entry' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Pain 6' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await flushPromises();
+  await pressButton('New entry');
+  await pressRadio('Pain 6');
+  await pressButton('Save');
 }
 
 async function tapReminderWhileClosed(services) {
@@ -35,8 +36,8 @@ test("saving today at 19:00 and closing the app silences 20:00, but not tomorrow
 test('a draft does not silence the reminder', async () => {
   const { services } = await renderApp({ services: await createReminderDiary([{}]) });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'New entry' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Pain 6' }));
+  await pressButton('New entry');
+  await pressRadio('Pain 6');
   await terminateApp(services);
 
   expect(deliverAt(services, TODAY_AT_20)).toHaveLength(1);
@@ -74,7 +75,7 @@ test('a tap that launches the locked app opens the entry after the unlock', asyn
   expect(screen.queryByRole('radio', { name: 'Pain 6' })).toBeNull();
 
   services.authenticator.setResult('success');
-  await userEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  await pressButton('Unlock');
   expect(await screen.findByRole('radio', { name: 'Pain 6' })).toBeOnTheScreen();
 });
 
@@ -126,7 +127,7 @@ describe('the offer', () => {
 
   async function renderOffer() {
     const services = await createReminderDiary([]);
-    await storePainEntry(services, '2027-01-13');
+    await storeEntry(services, '2027-01-13', { pain: 6 });
     await renderApp({ services });
     return services;
   }
@@ -143,8 +144,7 @@ describe('the offer', () => {
   test('schedules 20:00 when accepted', async () => {
     const services = await renderOffer();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Yes, at 20:00' }));
-    await flushPromises();
+    await pressButton('Yes, at 20:00');
 
     expect(deliverAt(services, TODAY_AT_20)).toHaveLength(1);
   });
@@ -152,7 +152,7 @@ describe('the offer', () => {
   test('does not return once declined', async () => {
     const services = await renderOffer();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'No, thanks' }));
+    await pressButton('No, thanks');
     await restartApp(services);
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
@@ -162,7 +162,7 @@ describe('the offer', () => {
     const services = await renderOffer();
     services.notifier.setPermission('denied');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Yes, at 20:00' }));
+    await pressButton('Yes, at 20:00');
 
     expect(await screen.findByText('Notifications are off for Okapi')).toBeOnTheScreen();
   });

@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '../../support/controls';
+import { pressButton, pressControl, pressRadio } from '../../support/controls';
 import { createTestDiary } from '../../support/createTestDiary';
-import { openModeChoice } from '../../support/onboarding';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
+import { openModeChoice } from '../../support/onboardingScreens';
 import { renderApp } from '../../support/renderApp';
-import { createDocumentationDiary, readResearchStatus, storeEntry } from '../../support/research';
+import { readResearchStatus } from '../../support/research';
 import { openResearchScreen } from '../../support/researchScreens';
 
 async function openConsentFromSettings() {
-  const services = await createDocumentationDiary({ conditionCode: 'dravet_syndrome' });
+  const services = await createDiary({ conditionCode: 'dravet_syndrome' });
   await storeEntry(services, '2027-01-13', { sleep: 450 });
   await renderApp({ services });
   await openResearchScreen();
@@ -48,7 +50,7 @@ test('the consent box alone shares neither the condition nor earlier entries', a
 test('the optional choices reach the server', async () => {
   const services = await openConsentFromSettings();
   await pressButton('Year of birth: Not given');
-  await pressControl('radio', '1980–1989');
+  await pressRadio('1980–1989');
   await pressControl('checkbox', /^Also share my condition/);
   await pressControl('checkbox', /^Also share what I have recorded/);
 
@@ -75,7 +77,7 @@ test.each([
   const services = await createTestDiary();
   await renderApp({ services });
   await openModeChoice();
-  await pressControl('radio', /^Documentation \+ research/);
+  await pressRadio(/^Documentation \+ research/);
   await pressButton('Continue');
 
   await decide();

@@ -4,14 +4,12 @@ import { deleteAllData } from '../../../actions/cleanup/deleteAllData';
 import { createBackupBytes, restoreBytes } from '../../support/backups';
 import { pressButton } from '../../support/controls';
 import { createTestDiary } from '../../support/createTestDiary';
+import { createDiary } from '../../support/diary';
+import { saveTodayWithPain } from '../../support/diaryScreens';
+import { storeEntry } from '../../support/entries';
 import { renderApp, restartApp, setAppState } from '../../support/renderApp';
-import { createDocumentationDiary, createResearchDiary, storeEntry } from '../../support/research';
-import {
-  confirmWithdrawal,
-  openResearchScreen,
-  saveTodayWithPain,
-  setConnected,
-} from '../../support/researchScreens';
+import { createResearchDiary } from '../../support/research';
+import { confirmWithdrawal, openResearchScreen, setConnected } from '../../support/researchScreens';
 import { pressDialogButton } from '../../support/systemUi';
 
 async function createDiaryWithQueuedEntry() {
@@ -26,7 +24,7 @@ async function renderResearchScreen(services) {
 }
 
 test('documentation mode makes no request', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await renderApp({ services });
 
   await saveTodayWithPain(6);

@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { listSharedRecords } from '../../../actions/research/sharedData';
-import { pressButton, pressControl } from '../../support/controls';
+import { pressButton, pressRadio } from '../../support/controls';
+import { storeEntry } from '../../support/entries';
+import { createLabValue, storeFinding } from '../../support/findings';
 import { renderApp } from '../../support/renderApp';
-import {
-  createLabValue,
-  createResearchDiary,
-  storeEntry,
-  storeFinding,
-} from '../../support/research';
+import { createResearchDiary } from '../../support/research';
 import { openResearchScreen } from '../../support/researchScreens';
 
 async function renderSharedData(services) {
@@ -51,7 +48,7 @@ test('"As sent" shows the record that the server received', async () => {
   await storeEntry(services, '2027-01-14', { pain: 6, sleep: 450 }, 'A note');
   await renderSharedData(services);
 
-  await pressControl('radio', 'As sent');
+  await pressRadio('As sent');
 
   const shownRecord = JSON.parse(screen.getByText(/"dayOffset"/).props.children);
   expect([shownRecord]).toEqual(services.researchServer.listRecords());

@@ -3,8 +3,10 @@ import { FlatList } from 'react-native';
 
 import { addDays } from '../../../lib/dates';
 import { enterText, pressButton, pressControl } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
+import { storeFinding } from '../../support/findings';
 import { flushPromises, renderApp } from '../../support/renderApp';
-import { createDocumentationDiary, storeEntry, storeFinding } from '../../support/research';
 
 let services;
 
@@ -15,7 +17,7 @@ async function openSearch(tabName = 'Diary') {
 }
 
 beforeEach(async () => {
-  services = await createDocumentationDiary();
+  services = await createDiary();
   await storeEntry(services, '2027-01-10', { pain: 4 }, 'Starke Übelkeit');
   await storeFinding(services, {
     type: 'visit',
@@ -74,7 +76,7 @@ test('"Search everything" widens a search of the findings', async () => {
 });
 
 test('a failed search can be tried again', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
   await openSearch();
   services.databaseFaults.shouldFailReads = true;
   await enterText('Search', 'übel');
@@ -83,7 +85,6 @@ test('a failed search can be tried again', async () => {
   await pressButton('Try again');
 
   expect(screen.getByRole('button', { name: /Starke Übelkeit/ })).toBeOnTheScreen();
-  warn.mockRestore();
 });
 
 test('reaching the end of the results loads the next page', async () => {

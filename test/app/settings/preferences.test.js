@@ -1,18 +1,19 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl, pressRadio } from '../../support/controls';
+import { createDiary } from '../../support/diary';
 import { renderApp, restartApp } from '../../support/renderApp';
-import { createDocumentationDiary } from '../../support/research';
 
 async function choosePreference(rowName, optionName) {
-  const { services } = await renderApp({ services: await createDocumentationDiary() });
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await fireEventAsync.press(screen.getByRole('button', { name: rowName }));
-  await fireEventAsync.press(screen.getByRole('radio', { name: optionName }));
+  const { services } = await renderApp({ services: await createDiary() });
+  await pressControl('tab', 'Settings');
+  await pressButton(rowName);
+  await pressRadio(optionName);
   return services;
 }
 
 test("the app starts in the phone's language", async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   services.locale.setLocale({ languageCode: 'de' });
 
   await renderApp({ services });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, pressControl } from '../../support/controls';
+import { enterText, pressButton, pressControl, pressRadio } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
 import { readActiveKeys, readTemplate } from '../../support/modules';
 import { addCustomItem, openModuleSetup } from '../../support/moduleScreens';
 import { flushPromises, renderApp } from '../../support/renderApp';
-import { createDocumentationDiary, storeEntry } from '../../support/research';
 import { pressDialogButton } from '../../support/systemUi';
 
 const UNUSED_ITEM = { label: 'Bath', fieldType: 'boolean' };
@@ -24,7 +25,7 @@ async function openOldEntry() {
 }
 
 beforeEach(async () => {
-  services = await createDocumentationDiary({
+  services = await createDiary({
     dailyItems: ['pain', 'weight_kg', 'eating', UNUSED_ITEM],
   });
   await storeEntry(services, '2027-01-10', { pain: 6, weight_kg: 70, eating: 'less' });
@@ -85,7 +86,7 @@ describe('a new item', () => {
 
   test('is previewed with an added answer', async () => {
     await pressButton('Add your own item');
-    await pressControl('radio', 'Single choice');
+    await pressRadio('Single choice');
     await enterText('Name', 'Rash');
     await enterText('Answer 1', 'Mild');
 
@@ -144,7 +145,7 @@ describe('a used number module', () => {
     await enterText('Maximum', '60');
     await saveEdit();
     await openOldEntry();
-    await pressControl('radio', 'Pain 2');
+    await pressRadio('Pain 2');
 
     await pressButton('Save');
 
@@ -165,13 +166,13 @@ describe('a used number module', () => {
   });
 
   test('explains that another unit starts a new item', async () => {
-    await pressControl('radio', 'lb');
+    await pressRadio('lb');
 
     expect(screen.getByText(/starts a new item/)).toBeOnTheScreen();
   });
 
   test('is replaced at its position by its sibling, and old values keep their unit', async () => {
-    await pressControl('radio', 'lb');
+    await pressRadio('lb');
 
     await saveEdit();
 

@@ -2,17 +2,18 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { getProfile } from '../../../db/profile';
-import { pressButton, pressControl, setSwitch } from '../../support/controls';
+import { pressButton, pressControl, pressRadio, setSwitch } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
 import { readActiveKeys, readTemplate } from '../../support/modules';
 import { addCustomItem, openModuleSetup } from '../../support/moduleScreens';
 import { flushPromises, renderApp } from '../../support/renderApp';
-import { createDocumentationDiary, storeEntry } from '../../support/research';
 import { pressDialogButton } from '../../support/systemUi';
 
 let services;
 
 beforeEach(async () => {
-  services = await createDocumentationDiary({ dailyItems: ['pain', 'fatigue'] });
+  services = await createDiary({ dailyItems: ['pain', 'fatigue'] });
   await storeEntry(services, '2027-01-13', { fatigue: 4 });
   await renderApp({ services });
 });
@@ -91,7 +92,7 @@ describe('the daily modules', () => {
   });
 
   test('a failed save is reported and keeps the changes', async () => {
-    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(console, 'warn').mockImplementation();
     await setSwitch('Mood', true);
     services.databaseFaults.shouldFailWrites = true;
 
@@ -99,14 +100,13 @@ describe('the daily modules', () => {
     await pressDialogButton('OK');
 
     expect(screen.getByRole('button', { name: 'Move Mood' })).toBeOnTheScreen();
-    warn.mockRestore();
   });
 });
 
 describe('changing the condition', () => {
   async function saveCondition(offerButtonName) {
     await pressButton(/Your condition/);
-    await pressControl('radio', 'Acute intermittent porphyria');
+    await pressRadio('Acute intermittent porphyria');
     await pressButton('Save');
     await pressDialogButton(offerButtonName);
     await flushPromises();

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { getProfile } from '../../../db/profile';
-import { enterText, pressButton, pressControl } from '../../support/controls';
+import { enterText, pressButton, pressControl, pressRadio } from '../../support/controls';
 import { createTestDiary } from '../../support/createTestDiary';
+import { readActiveKeys } from '../../support/modules';
 import {
   chooseCondition,
   completeOnboarding,
   openConditionChoice,
   openModeChoice,
   saveFirstSetup,
-} from '../../support/onboarding';
-import { readActiveKeys } from '../../support/modules';
+} from '../../support/onboardingScreens';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { pressDialogButton } from '../../support/systemUi';
 
@@ -61,7 +61,7 @@ test('"Another condition" stores the typed name', async () => {
   await renderApp({ services });
   await openConditionChoice();
 
-  await pressControl('radio', /Another condition/);
+  await pressRadio(/Another condition/);
   await enterText('Name of the condition', ' Fabry disease ');
   await pressButton('Continue');
 
@@ -75,7 +75,7 @@ test('"Another condition" stores the typed name', async () => {
 test('going back with a typed condition name asks first', async () => {
   await renderApp({ services });
   await openConditionChoice();
-  await pressControl('radio', /Another condition/);
+  await pressRadio(/Another condition/);
   await enterText('Name of the condition', 'Fabry');
 
   await pressButton('Back');
@@ -150,7 +150,7 @@ describe('choosing research', () => {
   beforeEach(async () => {
     await renderApp({ services });
     await openModeChoice();
-    await pressControl('radio', /Documentation \+ research/);
+    await pressRadio(/Documentation \+ research/);
     await pressButton('Continue');
   });
 
@@ -165,7 +165,7 @@ describe('choosing research', () => {
     await screen.findByRole('heading', { name: 'Your condition' });
     await pressButton('Back');
 
-    await pressControl('radio', /Documentation only/);
+    await pressRadio(/Documentation only/);
     await pressButton('Continue');
 
     expect((await services.database.read(getProfile)).mode).toBe('documentation');

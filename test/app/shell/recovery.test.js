@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getEntry } from '../../../db/entries';
+import { pressButton, pressControl } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
 import { renderApp } from '../../support/renderApp';
-import { createDocumentationDiary, storeEntry } from '../../support/research';
 
 beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation();
@@ -10,13 +12,13 @@ beforeEach(() => {
 });
 
 async function renderUnreadableDiary() {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   services.databaseFaults.shouldFailReads = true;
   return renderApp({ services });
 }
 
 async function renderNewerDiary() {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await storeEntry(services, '2027-01-13', { pain: 3 }, 'kept');
   await services.database.write((connection) => connection.execAsync('PRAGMA user_version = 999'));
   return renderApp({ services });
@@ -32,7 +34,7 @@ test('Try again opens the diary once the database is readable', async () => {
   const { services } = await renderUnreadableDiary();
   services.databaseFaults.shouldFailReads = false;
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Diary' })).toBeOnTheScreen();
 });
@@ -53,10 +55,10 @@ test('a database from a newer app keeps its entries', async () => {
 
 test('a render error shows the recovery screen, which leads back to the diary', async () => {
   // Settings reads appInfo.version while it renders.
-  await renderApp({ services: { ...(await createDocumentationDiary()), appInfo: null } });
+  await renderApp({ services: { ...(await createDiary()), appInfo: null } });
 
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Back to my diary' }));
+  await pressControl('tab', 'Settings');
+  await pressButton('Back to my diary');
 
   expect(await screen.findByRole('tab', { name: 'Diary', selected: true })).toBeOnTheScreen();
 });

@@ -9,10 +9,10 @@ import {
   createEntries,
   createEpisode,
   createEvaluation,
-  createLocalization,
   createMedicine,
   createModules,
 } from '../../support/evaluation';
+import { createLocalization } from '../../support/localization';
 
 // The plot spans x = 34 to 334, and y = 112 for the lowest tick to 12 for the highest.
 const SIZE = { width: 340, height: 131, fontSize: 10 };

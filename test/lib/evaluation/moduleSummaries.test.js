@@ -3,9 +3,9 @@ import {
   createEntries,
   createEpisode,
   createEvaluation,
-  createLocalization,
   createModules,
 } from '../../support/evaluation';
+import { createLocalization } from '../../support/localization';
 
 /** Summarizes one module. An undefined element of values is a day without an entry. */
 function summarizeValues(item, values) {

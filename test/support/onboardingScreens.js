@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from './controls';
+import { pressButton, pressRadio } from './controls';
 
 async function continueFrom(headingName) {
   await screen.findByRole('heading', { name: headingName });
@@ -17,7 +17,7 @@ export async function openModeChoice() {
 /** Goes from the first welcome page to the choice of condition, in documentation mode. */
 export async function openConditionChoice() {
   await openModeChoice();
-  await pressControl('radio', /Documentation only/);
+  await pressRadio(/Documentation only/);
   await continueFrom('How will you use Okapi?');
   await screen.findByRole('heading', { name: 'Your condition' });
 }
@@ -25,7 +25,7 @@ export async function openConditionChoice() {
 /** Goes from the choice of condition to Module setup. Without conditionName it skips the choice. */
 export async function chooseCondition(conditionName) {
   await screen.findByRole('heading', { name: 'Your condition' });
-  if (conditionName) await pressControl('radio', conditionName);
+  if (conditionName) await pressRadio(conditionName);
   await pressButton(conditionName ? 'Continue' : 'Skip');
   await screen.findByRole('button', { name: 'Add your own item' });
 }

@@ -7,3 +7,10 @@ export async function openSettingsRow(services, name) {
   await pressControl('tab', 'Settings');
   await pressButton(name);
 }
+
+/** Exports through Settings, from any tab. */
+export async function exportThroughSettings() {
+  await pressControl('tab', 'Settings');
+  await pressButton(/^Export/);
+  await pressButton('Export all data as CSV');
+}
