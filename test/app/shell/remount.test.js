@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDiary } from '../../support/diary';
 import { renderApp } from '../../support/renderApp';
-import { createDocumentationDiary } from '../../support/research';
 
 test('a remount in the same process shows the diary without a second connection', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   const openConnection = jest.fn(services.openConnection);
   const { remountApp } = await renderApp({ services: { ...services, openConnection } });
   await screen.findByRole('tab', { name: 'Diary' });
