@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Screen } from '../../components/layout/Screen';
 import { SearchHeader } from '../../components/search/SearchHeader';
@@ -36,25 +37,28 @@ export function SearchScreen({ navigation, route }) {
           />
         ))}
       </ChipGroup>
-      {terms.length === 0 ? (
-        <SearchMessage
-          icon="magnify"
-          sideIcons={['test-tube', 'book-open-variant']}
-          title={t('search.prompt.title')}
-          message={t(`search.prompt.message.${selectedScope}`)}
-        />
-      ) : (
-        <SearchResults
-          terms={terms}
-          searchText={searchText}
-          scope={selectedScope}
-          onSearchAll={() => setSelectedScope('all')}
-        />
-      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        {terms.length === 0 ? (
+          <SearchMessage
+            icon="magnify"
+            sideIcons={['test-tube', 'book-open-variant']}
+            title={t('search.prompt.title')}
+            message={t(`search.prompt.message.${selectedScope}`)}
+          />
+        ) : (
+          <SearchResults
+            terms={terms}
+            searchText={searchText}
+            scope={selectedScope}
+            onSearchAll={() => setSelectedScope('all')}
+          />
+        )}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   scopes: { paddingHorizontal: PAGE_PADDING, paddingVertical: 4 },
+  results: { flex: 1 },
 });

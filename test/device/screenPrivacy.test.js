@@ -2,20 +2,20 @@ import { screenPrivacy } from '../../device/screenPrivacy';
 
 const mockWindow = { isProtected: false };
 
-// Only the native half is replaced, because the library's JavaScript skips repeated calls.
-jest.mock('expo-modules-core', () => {
-  const actualModule = jest.requireActual('expo-modules-core');
-  const createSetter = (isProtected) => async () => Object.assign(mockWindow, { isProtected });
-  const nativeScreenCapture = {
-    preventScreenCapture: createSetter(true),
-    allowScreenCapture: createSetter(false),
-    enableAppSwitcherProtection: createSetter(true),
-    disableAppSwitcherProtection: createSetter(false),
-  };
+// As in the library, a repeated preventScreenCaptureAsync call does not reach the window.
+jest.mock('expo-screen-capture', () => {
+  let wasPrevented = false;
   return {
-    ...actualModule,
-    requireNativeModule: (name) =>
-      name === 'ExpoScreenCapture' ? nativeScreenCapture : actualModule.requireNativeModule(name),
+    async preventScreenCaptureAsync() {
+      if (!wasPrevented) mockWindow.isProtected = true;
+      wasPrevented = true;
+    },
+    async allowScreenCaptureAsync() {
+      mockWindow.isProtected = false;
+      wasPrevented = false;
+    },
+    enableAppSwitcherProtectionAsync: async () => (mockWindow.isProtected = true),
+    disableAppSwitcherProtectionAsync: async () => (mockWindow.isProtected = false),
   };
 });
 
