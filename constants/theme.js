@@ -73,5 +73,8 @@ export const FLOATING_BUTTON_CLEARANCE = 96;
 /** The font scale from which side-by-side layouts stack. */
 export const LARGE_TEXT_FONT_SCALE = 1.35;
 
+/** The window width, divided by the font scale, below which long words no longer fit their rows. */
+export const NARROW_WIDTH = 350;
+
 /** Headers and the tab bar do not scroll, so their text stops growing at this multiple. */
 export const BAR_MAX_FONT_SCALE = 1.4;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { loadCalendarMonth } from '../../actions/diary/loadDiaryDays';
 import { CalendarMonth } from '../../components/calendar/CalendarMonth';
 import { MonthNavigator } from '../../components/calendar/MonthNavigator';
+import { HeaderButton } from '../../components/layout/HeaderButton';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { Button } from '../../components/ui/Button';
 import { SelectField } from '../../components/ui/SelectField';
 import { useSettings } from '../../context/SettingsContext';
 import { useQuery } from '../../hooks/useQuery';
@@ -64,9 +64,7 @@ export function CalendarScreen({ navigation }) {
     <Screen>
       <StackHeader title={t('diary.calendar.title')}>
         {monthStart !== currentMonthStart && (
-          <Button
-            variant="text"
-            isCompact
+          <HeaderButton
             icon="calendar-today-outline"
             label={t('common.today')}
             onPress={() => setMonthStart(currentMonthStart)}

@@ -69,7 +69,7 @@ export function PhotoSection({ attachments, isPending, onAdd, onChange }) {
         <Banner icon="camera-off-outline" message={t('findings.photos.cameraDenied')}>
           <Button
             isCompact
-            variant="text"
+            variant="outline"
             label={t('common.openSettings')}
             onPress={() => systemSettings.openAppSettings()}
           />

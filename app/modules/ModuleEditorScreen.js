@@ -69,7 +69,7 @@ export function ModuleEditorScreen({ route }) {
         {editedModule && <ModulePreview key={form.fieldType} module={editedModule} />}
         {editor.canDelete && (
           <Button
-            variant="outline"
+            variant="text"
             icon="trash-can-outline"
             label={t('setup.editor.delete')}
             onPress={editor.deleteModule}

@@ -62,7 +62,9 @@ export function CalendarDay({ day, module, scale, today, onPress }) {
       <CalendarTile mark={mark} style={styles.tile}>
         <View style={styles.header}>
           <DayNumber date={day.date} color={contentColor} />
-          {day.isEpisodeDay && <Icon name="flash" color={contentColor} size={12} />}
+          {day.isEpisodeDay && (
+            <Icon name="flash" color={contentColor} size={12} style={styles.episodeIcon} />
+          )}
         </View>
       </CalendarTile>
     </Touchable>
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
     paddingLeft: 5,
     paddingRight: 3,
   },
+  episodeIcon: { marginLeft: -4, marginRight: -2 },
   number: { fontWeight: '500' },
 });

@@ -28,7 +28,12 @@ function LegendGradient({ color, lowLabel, highLabel }) {
       </View>
       <View style={styles.ends}>
         {[lowLabel, highLabel].map((label, index) => (
-          <Text key={index} variant="caption" color="secondaryText" style={styles.label}>
+          <Text
+            key={index}
+            variant="caption"
+            color="secondaryText"
+            style={[styles.label, index > 0 && styles.highLabel]}
+          >
             {label}
           </Text>
         ))}
@@ -82,5 +87,6 @@ const styles = StyleSheet.create({
   },
   swatch: { minWidth: 26, minHeight: 26 },
   episodeIcon: { padding: 5 },
+  highLabel: { textAlign: 'right' },
   label: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 /** The header pill that shows the editor's date and picks another one, up to today. */
 export function EntryDateButton({ date, today, onChange }) {
   const { t } = useTranslation();
-  const { colors, isLargeText } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const formatter = useFormatter();
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
@@ -38,8 +38,14 @@ export function EntryDateButton({ date, today, onChange }) {
         style={styles.target}
       >
         <View style={[styles.pill, { borderColor: colors.border }]}>
-          {!isLargeText && <Icon name="calendar-outline" size={17} />}
-          <Text variant="label" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.text}>
+          {!isNarrow && <Icon name="calendar-outline" size={17} />}
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.text}
+          >
             {text}
           </Text>
           <Icon name="menu-down" size={20} />

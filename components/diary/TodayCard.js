@@ -11,7 +11,7 @@ import { WeekStrip } from './WeekStrip';
 /** @param {{week: import('../../lib/diary/diaryDays').DiaryDay[]}} props week ends today. */
 export function TodayCard({ week, streak, onOpenDate }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { date, status } = week.at(-1);
   return (
     <View style={[styles.card, { backgroundColor: colors.todayCard }]}>
@@ -21,7 +21,7 @@ export function TodayCard({ week, streak, onOpenDate }) {
         </Text>
         {streak > 0 && (
           <View style={styles.streak}>
-            <Icon name="fire" color="onPrimary" size={16} />
+            {!isLargeText && <Icon name="fire" color="onPrimary" size={16} />}
             <Text variant="label" color="onPrimary" style={styles.streakText}>
               {t('diary.home.streak', { count: streak })}
             </Text>

@@ -7,7 +7,13 @@ import { Text } from '../ui/Text';
 
 /** A card of the evaluation. figure and figureLabel are its optional headline number. */
 export function SummaryCard({ icon, color, title, subtitle, figure, figureLabel, children }) {
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
+  const isSubtitleBelow = isNarrow && Boolean(figure);
+  const subtitleText = subtitle ? (
+    <Text variant="caption" color="secondaryText">
+      {subtitle}
+    </Text>
+  ) : null;
   return (
     <Card style={styles.card}>
       <View style={isLargeText ? styles.stackedHeader : styles.header}>
@@ -16,11 +22,7 @@ export function SummaryCard({ icon, color, title, subtitle, figure, figureLabel,
           <Text role="heading" aria-level={2} variant="bodyStrong">
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="caption" color="secondaryText">
-              {subtitle}
-            </Text>
-          ) : null}
+          {!isSubtitleBelow && subtitleText}
         </View>
         {figure && (
           <View accessible style={!isLargeText && styles.figure}>
@@ -31,6 +33,7 @@ export function SummaryCard({ icon, color, title, subtitle, figure, figureLabel,
           </View>
         )}
       </View>
+      {isSubtitleBelow && subtitleText}
       {children}
     </Card>
   );
@@ -41,5 +44,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   stackedHeader: { gap: 4 },
   titles: { flex: 1 },
-  figure: { maxWidth: '45%', alignItems: 'flex-end' },
+  figure: { maxWidth: '50%', alignItems: 'flex-end' },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { FieldCard } from './FieldCard';
@@ -21,8 +22,13 @@ export function BooleanField({ module, input, hint, errorMessage, onChange }) {
           options={options}
           value={input}
           onChange={(value) => onChange(value === input ? null : value)}
+          style={styles.control}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  control: { flexGrow: 1 },
+});

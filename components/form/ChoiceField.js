@@ -12,7 +12,7 @@ export function ChoiceField({ module, input, hint, errorMessage, onChange }) {
       module={module}
       hint={hint}
       errorMessage={errorMessage}
-      trailing={input !== null && <ClearButton module={module} onChange={onChange} />}
+      clearButton={input !== null && <ClearButton module={module} onChange={onChange} />}
     >
       {options.length > MAX_CHIP_COUNT ? (
         <OptionPicker label={module.label} options={options} code={input} onChange={onChange} />

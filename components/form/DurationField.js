@@ -33,5 +33,5 @@ export function DurationField({ module, input, hint, errorMessage, onChange, onB
 }
 
 const styles = StyleSheet.create({
-  controls: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  controls: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

@@ -9,8 +9,11 @@ import { Text } from '../ui/Text';
 
 const MIN_TITLE_WIDTH = 150;
 
-/** The frame of every field type. trailing sits beside the label, or under it if space is short. */
-export function FieldCard({ module, hint, errorMessage, trailing, children }) {
+/**
+ * The frame of every field type. trailing sits beside the label, or under it if space is short.
+ * clearButton always stays beside it.
+ */
+export function FieldCard({ module, hint, errorMessage, trailing, clearButton, children }) {
   const { fontScale, isLargeText } = useTheme();
   return (
     <Card
@@ -30,6 +33,7 @@ export function FieldCard({ module, hint, errorMessage, trailing, children }) {
               </Text>
             ) : null}
           </View>
+          {clearButton}
         </View>
         {trailing}
       </View>
@@ -43,7 +47,8 @@ const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: 10 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   title: {
-    flexGrow: 1,
+    // A growing control keeps its own width beside the title, and fills a row of its own.
+    flexGrow: 1000,
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

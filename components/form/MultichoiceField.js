@@ -19,7 +19,7 @@ export function MultichoiceField({ module, input, hint, errorMessage, onChange }
       module={module}
       hint={hint}
       errorMessage={errorMessage}
-      trailing={selectedCodes.length > 0 && <ClearButton module={module} onChange={onChange} />}
+      clearButton={selectedCodes.length > 0 && <ClearButton module={module} onChange={onChange} />}
     >
       <OptionChips
         label={module.label}

@@ -43,5 +43,5 @@ export function NumberField({ module, input, hint, errorMessage, onChange, onBlu
 }
 
 const styles = StyleSheet.create({
-  controls: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  controls: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
 });

@@ -19,6 +19,6 @@ export function NumberInput({ width, isInteger, ...textFieldProps }) {
 }
 
 const styles = StyleSheet.create({
-  field: { flexShrink: 1 },
+  field: { flexGrow: 1, flexShrink: 1 },
   input: { textAlign: 'right', fontWeight: '700' },
 });

@@ -11,7 +11,8 @@ const NUMBERS = range(SCALE_RANGE.min, SCALE_RANGE.max + 1);
 
 /** The tappable numbers and the end labels under a slider. Large text wraps them into two rows. */
 export function ScaleNumbers({ module, value, onChange }) {
-  const { getTint, isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const selectedColor = isLargeText ? 'onPrimary' : 'red';
   const endLabels = { [SCALE_RANGE.min]: module.lowLabel, [SCALE_RANGE.max]: module.highLabel };
   return (
     <>
@@ -26,11 +27,14 @@ export function ScaleNumbers({ module, value, onChange }) {
             onPress={() => onChange(number)}
             style={[
               isLargeText ? styles.largeTarget : styles.target,
-              isLargeText && number === value && { backgroundColor: getTint('red') },
+              isLargeText && {
+                backgroundColor: number === value ? colors.primary : colors.input,
+                borderColor: colors.card,
+              },
             ]}
           >
             <Text
-              color={number === value ? 'red' : 'secondaryText'}
+              color={number === value ? selectedColor : 'text'}
               style={[styles.number, number === value && styles.selectedNumber]}
             >
               {number}
@@ -38,12 +42,12 @@ export function ScaleNumbers({ module, value, onChange }) {
           </Touchable>
         ))}
       </View>
-      <View aria-hidden style={[styles.endLabels, !isLargeText && styles.overlappingEndLabels]}>
+      <View aria-hidden style={[styles.endLabels, !isLargeText && styles.endLabelRow]}>
         <Text variant="caption" color="secondaryText" style={styles.lowLabel}>
-          {isLargeText ? `${SCALE_RANGE.min} ${module.lowLabel}` : module.lowLabel}
+          {isLargeText ? `${SCALE_RANGE.min} = ${module.lowLabel}` : module.lowLabel}
         </Text>
-        <Text variant="caption" color="secondaryText" style={styles.highLabel}>
-          {isLargeText ? `${SCALE_RANGE.max} ${module.highLabel}` : module.highLabel}
+        <Text variant="caption" color="secondaryText" style={!isLargeText && styles.highLabel}>
+          {isLargeText ? `${SCALE_RANGE.max} = ${module.highLabel}` : module.highLabel}
         </Text>
       </View>
     </>
@@ -58,13 +62,20 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.input,
+    borderWidth: 2,
+    borderRadius: RADII.card,
   },
   number: { fontSize: 15 },
   selectedNumber: { fontWeight: '800' },
-  endLabels: { flexDirection: 'row', justifyContent: 'space-between', gap: 16, marginBottom: 4 },
-  // The labels lie over the lower part of the numbers' touch targets.
-  overlappingEndLabels: { marginTop: -20, pointerEvents: 'none' },
+  endLabels: { marginTop: 6, marginBottom: 4 },
+  // The labels overlap the lower half of the numbers' touch targets.
+  endLabelRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 16,
+    marginTop: -20,
+    pointerEvents: 'none',
+  },
   lowLabel: { flexShrink: 1 },
   highLabel: { flexShrink: 1, textAlign: 'right' },
 });

@@ -4,11 +4,11 @@ import { useTheme } from '../../context/ThemeContext';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
-/** A labeled button in a header. Large text leaves room for the icon only. */
+/** A labeled button in a header. A narrow layout leaves room for the icon only. */
 export function HeaderButton({ icon, label, onPress }) {
-  const { isLargeText } = useTheme();
+  const { isNarrow } = useTheme();
   const buttonProps = { icon, label, onPress };
-  return isLargeText ? (
+  return isNarrow ? (
     <IconButton color="red" {...buttonProps} />
   ) : (
     <Button variant="text" isCompact style={styles.button} {...buttonProps} />

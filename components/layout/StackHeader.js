@@ -28,5 +28,5 @@ export function StackHeader({ title, children }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
-  title: { flex: 1, marginLeft: -6, marginRight: 8 },
+  title: { flex: 1, marginLeft: -6, marginRight: 8, paddingVertical: 6 },
 });

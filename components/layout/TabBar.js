@@ -25,7 +25,7 @@ const TAB_ICONS = {
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
 
   function selectTab(route) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }) {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={() => selectTab(route)}
-            style={styles.tab}
+            style={[styles.tab, !isNarrow && styles.equalWidth]}
           >
             <Icon
               name={TAB_ICONS[route.name][isSelected ? 'selected' : 'unselected']}
@@ -90,4 +90,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
+  equalWidth: { flexBasis: 0 },
 });

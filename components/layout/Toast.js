@@ -11,7 +11,7 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 const BOTTOM_OFFSET = 140;
 
 export function Toast({ message, actionLabel, onAction }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
   return (
@@ -23,7 +23,11 @@ export function Toast({ message, actionLabel, onAction }) {
         { bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: colors.text },
       ]}
     >
-      <Text variant="label" color="background" style={styles.message}>
+      <Text
+        variant="label"
+        color="background"
+        style={[styles.message, !isLargeText && styles.inlineMessage]}
+      >
         {message}
       </Text>
       {actionLabel && (
@@ -51,6 +55,12 @@ const styles = StyleSheet.create({
   },
   untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1, padding: PAGE_PADDING },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: PAGE_PADDING },
+  inlineMessage: { flex: 1 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: PAGE_PADDING,
+    paddingVertical: 10,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -20,10 +20,12 @@ export function ConsentText() {
   const { isLargeText } = useTheme();
   return (
     <>
-      <Text role="heading" aria-level={2} variant="title">
+      <Text role="heading" aria-level={2} variant="heading">
         {t('research.consent.heading')}
       </Text>
-      <Text color="secondaryText">{t('research.consent.intro')}</Text>
+      <Text color="secondaryText" style={styles.introduction}>
+        {t('research.consent.intro')}
+      </Text>
       <RowGroup>
         {TOPICS.map(({ key, icon, color }) => (
           <View key={key} style={styles.topic}>
@@ -44,6 +46,7 @@ export function ConsentText() {
 }
 
 const styles = StyleSheet.create({
+  introduction: { marginBottom: 4 },
   topic: { flexDirection: 'row', gap: 12, padding: PAGE_PADDING },
   texts: { flex: 1, gap: 2 },
   text: { fontSize: 15, lineHeight: 21 },

@@ -24,7 +24,7 @@ export function Button({
   style,
   ...touchableProps
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { fill, border, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -33,6 +33,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isLargeText && !isCompact && styles.narrowPadding,
         variant === 'text' && styles.borderless,
         style,
       ]}
@@ -47,7 +48,9 @@ export function Button({
         ]}
       />
       {isPending && <ActivityIndicator color={colors[content]} aria-hidden />}
-      {icon && !isPending && <Icon name={icon} color={content} size={isCompact ? 18 : 20} />}
+      {icon && !isPending && !isLargeText && (
+        <Icon name={icon} color={content} size={isCompact ? 18 : 20} />
+      )}
       <Text variant={isCompact ? 'label' : 'bodyStrong'} color={content} style={styles.label}>
         {label}
       </Text>
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
   surface: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: RADII.card },
   // The touch target is taller than the pill, as in a Chip.
   compactSurface: { top: 4, bottom: 4, borderRadius: MIN_TOUCH_SIZE / 2 },
+  narrowPadding: { paddingHorizontal: 10 },
   borderless: { paddingHorizontal: 4 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PAGE_PADDING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,11 +11,12 @@ import { Touchable } from './Touchable';
  * color marks an action row, such as "Delete all data", which has no chevron.
  */
 export function GroupRow({ icon, label, description, value, color, trailing, ...containerProps }) {
+  const { isLargeText } = useTheme();
   const Container = containerProps.onPress ? Touchable : View;
   const hasChevron = containerProps.onPress && !color && trailing === undefined;
   return (
     <Container style={styles.row} {...containerProps}>
-      {icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
+      {icon && !isLargeText && <Icon name={icon} color={color ?? 'secondaryText'} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text variant={color ? 'bodyStrong' : 'body'} color={color}>

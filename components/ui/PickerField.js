@@ -20,7 +20,7 @@ export function PickerField({
   ...frameProps
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const { label, error } = frameProps;
 
   function openPicker() {
@@ -39,7 +39,10 @@ export function PickerField({
           <Text color={text ? 'text' : 'secondaryText'} style={styles.text}>
             {text ?? placeholder}
           </Text>
-          <Icon name={icon} color="secondaryText" size={20} />
+          {/* A narrow field needs its width for the value. The arrow of a select is its only cue. */}
+          {(!isNarrow || icon === 'menu-down') && (
+            <Icon name={icon} color="secondaryText" size={20} />
+          )}
         </Touchable>
         {onClear && text && (
           <IconButton

@@ -11,8 +11,9 @@ import { Touchable } from './Touchable';
  * @param {{label: string, options: {value: unknown, label: string}[], value: unknown}} props
  */
 export function SegmentedControl({ label, options, value, onChange, style }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { haptics } = useServices();
+  const hasSelection = options.some((option) => option.value === value);
 
   function selectOption(option) {
     haptics.signalSelection();
@@ -25,7 +26,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
       aria-label={label}
       style={[styles.group, { backgroundColor: colors.input, borderColor: colors.border }, style]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -34,8 +35,11 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => selectOption(option)}
-            style={styles.target}
+            style={[styles.target, isLargeText && styles.halfWidth]}
           >
+            {!hasSelection && index > 0 && (
+              <View style={[styles.divider, { backgroundColor: colors.border }]} />
+            )}
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
               <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
                 {option.label}
@@ -51,6 +55,8 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: RADII.card },
   target: { flexGrow: 1, minWidth: 60, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  halfWidth: { minWidth: '49%' },
+  divider: { position: 'absolute', left: 0, top: 10, bottom: 10, width: 1 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

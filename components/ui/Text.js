@@ -1,22 +1,25 @@
+import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { hyphenateText } from '../../lib/hyphenateText';
 
+const hyphenateChild = (child) => (typeof child === 'string' ? hyphenateText(child) : child);
+
 /**
- * variant is a key of TYPOGRAPHY, and color is the name of a theme color. Large text is hyphenated,
- * since a long word can be wider than its line. iOS breaks a word only at soft hyphens.
+ * variant is a key of TYPOGRAPHY, and color is the name of a theme color. A narrow layout is
+ * hyphenated, since a long word can be wider than its line. iOS hyphenates only at soft hyphens.
  */
 export function Text({ variant = 'body', color = 'text', style, children, ...textProps }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isNarrow } = useTheme();
   return (
     <NativeText
-      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
+      android_hyphenationFrequency={isNarrow ? 'normal' : 'none'}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
       {...textProps}
     >
-      {isLargeText && typeof children === 'string' ? hyphenateText(children) : children}
+      {isNarrow ? Children.map(children, hyphenateChild) : children}
     </NativeText>
   );
 }

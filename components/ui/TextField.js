@@ -8,6 +8,7 @@ import { FieldFrame } from './FieldFrame';
 import { getInputBoxStyle } from './getInputBoxStyle';
 import { Text } from './Text';
 
+const MULTILINE_MIN_HEIGHT = 104;
 const COUNTER_THRESHOLD_FRACTION = 0.8;
 
 /**
@@ -28,7 +29,7 @@ export function TextField({
   ...inputProps
 }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, fontScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { value, maxLength, multiline } = inputProps;
   const hasCounter = value.length >= maxLength * COUNTER_THRESHOLD_FRACTION;
@@ -53,7 +54,12 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, multiline && styles.multiline, { color: colors.text }, inputStyle]}
+          style={[
+            styles.input,
+            multiline && [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * fontScale }],
+            { color: colors.text },
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {suffix ? <Text color="secondaryText">{suffix}</Text> : null}
@@ -77,6 +83,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   counter: { textAlign: 'right' },
 });

@@ -1,11 +1,13 @@
 import { Dimensions } from 'react-native';
 
-/** react-native-web drops both props, so they are read from the element's React fiber. */
+/** react-native-web drops these props, so they are read from the element's React fiber. */
 function findMaximumScale(element) {
   const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
   for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-    const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-    if (allowFontScaling === false) return 1;
+    const { adjustsFontSizeToFit, allowFontScaling, maxFontSizeMultiplier } =
+      fiber.memoizedProps ?? {};
+    // Text that a phone shrinks to fit is approximated by its unscaled size.
+    if (allowFontScaling === false || adjustsFontSizeToFit) return 1;
     if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
   }
   return Infinity;

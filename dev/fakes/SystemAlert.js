@@ -1,4 +1,4 @@
-import { Modal, Pressable, StyleSheet, Text, useColorScheme, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, Text, useColorScheme, View } from 'react-native';
 
 const PALETTES = {
   light: { card: '#F2F2F2', text: '#000', line: '#C6C6C8', action: '#0060DF', danger: '#C9190E' },
@@ -12,7 +12,7 @@ export function SystemAlert({ testID, title, message, buttons, onChoose, childre
     <Modal transparent aria-modal aria-label={title} onRequestClose={() => onChoose(null)}>
       <View style={styles.backdrop}>
         <View testID={testID} style={[styles.card, { backgroundColor: palette.card }]}>
-          <View style={styles.content}>
+          <ScrollView contentContainerStyle={styles.content}>
             <Text role="heading" style={[styles.title, { color: palette.text }]}>
               {title}
             </Text>
@@ -20,7 +20,7 @@ export function SystemAlert({ testID, title, message, buttons, onChoose, childre
               <Text style={[styles.message, { color: palette.text }]}>{message}</Text>
             )}
             {children}
-          </View>
+          </ScrollView>
           {buttons.map(({ id, label, style, isDisabled }) => (
             <Pressable
               key={id}
@@ -52,7 +52,7 @@ export function SystemAlert({ testID, title, message, buttons, onChoose, childre
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#0007' },
-  card: { width: 280, borderRadius: 14, overflow: 'hidden' },
+  card: { width: 280, maxHeight: '94%', borderRadius: 14, overflow: 'hidden' },
   content: { gap: 6, padding: 18 },
   title: { fontSize: 17, fontWeight: '600', textAlign: 'center' },
   message: { fontSize: 13, lineHeight: 18, textAlign: 'center' },

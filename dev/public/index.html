@@ -27,6 +27,10 @@
       body :is([dir], input, textarea, select, text) {
         font-family: Inter, system-ui, sans-serif;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* A phone draws no scrollbar track. */
       * {
         scrollbar-width: none;

@@ -8,6 +8,14 @@ const MAX_BAR_WIDTH = 36;
 // In multiples of the font size.
 const MONTH_LABEL_EMS = 3.7;
 const DIGIT_EMS = 0.7;
+const LETTER_EMS = 0.56;
+
+/** A label that is aligned with the right edge extends further left than a centered one. */
+function isCoveredBy(label, nextLabel, fontSize) {
+  if (nextLabel?.anchor !== 'end') return false;
+  const textLength = label.text.length / 2 + nextLabel.text.length;
+  return nextLabel.x - label.x < textLength * fontSize * LETTER_EMS;
+}
 
 /**
  * Draws one bar per month. A month without a record is labeled with a dash instead of 0.
@@ -35,7 +43,8 @@ export function createMonthlyChart({ figure, months }, size, { formatter }) {
     .filter(({ month }) => isMonthLabeled(month.date, monthStep))
     .map(({ month, x }) =>
       createAxisLabel(frame, x, formatMonthLabel(month.date, monthStep, formatter)),
-    );
+    )
+    .filter((label, index, allLabels) => !isCoveredBy(label, allLabels[index + 1], size.fontSize));
   const hasRoomForCounts = monthWidth >= (String(maxCount).length + 1) * size.fontSize * DIGIT_EMS;
   const countLabels = (hasRoomForCounts ? bars : []).map(({ month, x, y }) => ({
     x: roundCoordinate(x),

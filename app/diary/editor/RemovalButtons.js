@@ -36,7 +36,6 @@ export function RemovalButtons({ store, record, onClose }) {
       {hasDraft && (
         <Button
           variant="text"
-          isCompact
           icon="undo-variant"
           label={t(`${discardKey}.label`)}
           onPress={() => confirmRemoval(discardKey, discardDraft)}
@@ -45,7 +44,6 @@ export function RemovalButtons({ store, record, onClose }) {
       {entry && (
         <Button
           variant="text"
-          isCompact
           icon="trash-can-outline"
           label={t('diary.editor.delete.label')}
           onPress={() => confirmRemoval('diary.editor.delete', deleteEntryAndDraft)}

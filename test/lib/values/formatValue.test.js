@@ -15,7 +15,7 @@ test.each([
   [{ fieldType: 'boolean' }, false, 'Nein'],
   [{ fieldType: 'choice', options }, 'belly', 'Bauch'],
   [{ fieldType: 'multichoice', options }, ['belly', 'head'], 'Kopf, Bauch'],
-  [{ fieldType: 'duration' }, 450, '7 Std. 30 Min.'],
+  [{ fieldType: 'duration' }, 450, '7 h 30 min'],
   [{ fieldType: 'time' }, '22:30', '22:30'],
   [{ fieldType: 'text' }, 'Übel', 'Übel'],
 ])('formatValue shows %j with %j as "%s"', (module, value, expectedText) => {
