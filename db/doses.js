@@ -35,9 +35,22 @@ export function listDosePage(connection, { after, limit }) {
 }
 
 export function listEpisodeDoses(connection, findingId) {
-  return connection.getAllAsync(`${SELECT_DOSES} WHERE finding_id = ? ORDER BY taken_at`, [
-    findingId,
-  ]);
+  return listDosesOfEpisodes(connection, [findingId]);
+}
+
+/** Lists the doses of several episodes, oldest first. */
+export function listDosesOfEpisodes(connection, findingIds) {
+  return connection.getAllAsync(
+    `${SELECT_DOSES} WHERE finding_id IN (SELECT value FROM json_each(?)) ORDER BY taken_at`,
+    [JSON.stringify(findingIds)],
+  );
+}
+
+/** Returns the newest dose that was recorded on any episode, or null. */
+export function getLatestEpisodeDose(connection) {
+  return connection.getFirstAsync(
+    `${SELECT_DOSES} WHERE finding_id IS NOT NULL ORDER BY taken_at DESC LIMIT 1`,
+  );
 }
 
 /** Lists the newest dose of each medicine, newest first. */

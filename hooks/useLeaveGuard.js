@@ -1,11 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * Asks before the screen is left while hasChanges, by any route: header, gesture or back button.
- * @returns {() => void} Goes back without asking, for use after a save or deletion.
+ * @returns {(action?: object) => void} Dispatches a navigation action, by default going back,
+ *   without asking. For use after a save or deletion.
  */
 export function useLeaveGuard(hasChanges) {
   const navigation = useNavigation();
@@ -16,9 +17,9 @@ export function useLeaveGuard(hasChanges) {
     if (isLeavingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  return function leaveScreen() {
+  return function leaveScreen(action = CommonActions.goBack()) {
     if (isLeavingRef.current) return;
     isLeavingRef.current = true;
-    navigation.goBack();
+    navigation.dispatch(action);
   };
 }

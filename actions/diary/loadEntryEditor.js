@@ -1,15 +1,18 @@
 import { getEntry } from '../../db/entries';
 import { getDraft } from '../../db/entryDrafts';
+import { listFindingsInRange } from '../../db/findings';
 import { listModules } from '../../db/modules';
 import { getCurrentTemplate, getTemplate } from '../../db/templates';
 import { addDays } from '../../lib/dates';
 import { listFormModules } from '../../lib/diary/entryForm';
+import { countEpisodes } from '../../lib/episodes/episodeRules';
 
 /** Loads what the editor of date shows. A date that has a record keeps its template version. */
 export async function loadEntryEditor(connection, { date }) {
   const entry = await getEntry(connection, date);
   const draft = await getDraft(connection, date);
   const previousEntry = await getEntry(connection, addDays(date, -1));
+  const findings = await listFindingsInRange(connection, { startDate: date, endDate: date });
   const currentTemplate = await getCurrentTemplate(connection, 'daily');
 
   const templateVersionId = (draft ?? entry)?.templateVersionId ?? currentTemplate.id;
@@ -21,6 +24,7 @@ export async function loadEntryEditor(connection, { date }) {
     entry,
     draft,
     previousValues: previousEntry?.values ?? {},
+    episodeCount: countEpisodes(findings),
     templateVersionId,
     modules: listFormModules(template, await listModules(connection), answeredIds),
     currentTemplate,

@@ -1,7 +1,9 @@
 import { REPORT_MARGIN_POINTS } from '../../constants/report';
+import { listDosesOfEpisodes } from '../../db/doses';
 import { listLatestLabValuesBefore } from '../../db/evaluation';
 import { getProfile } from '../../db/profile';
 import { getSettings } from '../../db/settings';
+import { addDoses } from '../../lib/episodes/episodeRules';
 import { evaluateRecords } from '../../lib/evaluation/evaluateRecords';
 import { addPreviousLabValues } from '../../lib/evaluation/listLabSeries';
 import { getConditionLabel } from '../../lib/modules/conditions';
@@ -23,8 +25,12 @@ async function loadReportInput({ database, clock, locale }, range, t) {
   );
   const evaluation = evaluateRecords(records, getCurrentTimestamp(clock), t);
   const labSeries = addPreviousLabValues(evaluation.labSeries, earlierLabValues);
+  const treatedIds = evaluation.findings
+    .filter(({ doseCount }) => doseCount > 0)
+    .map(({ id }) => id);
+  const doses = await database.read((connection) => listDosesOfEpisodes(connection, treatedIds));
   return {
-    evaluation: { ...evaluation, labSeries },
+    evaluation: { ...evaluation, labSeries, findings: addDoses(evaluation.findings, doses) },
     patientName: settings.patientName,
     conditionLabel: getConditionLabel(profile, t),
     questions: settings.reportQuestions,

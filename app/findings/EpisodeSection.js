@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { loadHomeEpisodes } from '../../actions/findings/loadHomeEpisodes';
 import { OngoingEpisodeCard } from '../../components/episodes/OngoingEpisodeCard';
 import { StaleEpisodeBanner } from '../../components/episodes/StaleEpisodeBanner';
 import { StartEpisodeCard } from '../../components/episodes/StartEpisodeCard';
@@ -8,24 +9,15 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { CARD_GAP } from '../../constants/theme';
 import { useProfile } from '../../context/ProfileContext';
-import { listFindingsInRange, listOngoingEpisodes } from '../../db/findings';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
-import { isEpisodeStale, summarizeTodayEpisodes } from '../../lib/episodes/episodeRules';
+import { isEpisodeStale } from '../../lib/episodes/episodeRules';
 import { getEpisodeName } from '../../lib/modules/conditions';
 import { useEpisodeActions } from './useEpisodeActions';
 
-async function loadEpisodes(connection, today) {
-  const findings = await listFindingsInRange(connection, { startDate: today, endDate: today });
-  return {
-    ...summarizeTodayEpisodes(findings, today),
-    ongoing: await listOngoingEpisodes(connection),
-  };
-}
-
 /** Separate from EpisodeSection, so that the timer runs only while an episode is ongoing. */
-function OngoingEpisodes({ episodes, actions, startCard }) {
+function OngoingEpisodes({ episodes, repeatDose, actions, startCard }) {
   const now = useNow();
   const areAllStale = episodes.every((episode) => isEpisodeStale(episode, now));
   return (
@@ -35,7 +27,13 @@ function OngoingEpisodes({ episodes, actions, startCard }) {
         isEpisodeStale(episode, now) ? (
           <StaleEpisodeBanner key={episode.id} episode={episode} {...actions} />
         ) : (
-          <OngoingEpisodeCard key={episode.id} episode={episode} now={now} {...actions} />
+          <OngoingEpisodeCard
+            key={episode.id}
+            episode={episode}
+            now={now}
+            repeatDose={repeatDose}
+            {...actions}
+          />
         ),
       )}
     </>
@@ -47,8 +45,8 @@ export function EpisodeSection() {
   const { t } = useTranslation();
   const episodeName = getEpisodeName(useProfile(), t);
   const actions = useEpisodeActions(episodeName);
-  const query = useQuery(loadEpisodes, useToday());
-  const { ongoing = [], todayCount = 0, lastEpisode = null } = query.latestData ?? {};
+  const query = useQuery(loadHomeEpisodes, useToday());
+  const { ongoing = [], todayCount = 0, lastEpisode = null, repeatDose } = query.latestData ?? {};
 
   const startCard = (
     <StartEpisodeCard
@@ -61,7 +59,12 @@ export function EpisodeSection() {
   return (
     <View style={styles.section}>
       {ongoing.length > 0 ? (
-        <OngoingEpisodes episodes={ongoing} actions={actions} startCard={startCard} />
+        <OngoingEpisodes
+          episodes={ongoing}
+          repeatDose={repeatDose}
+          actions={actions}
+          startCard={startCard}
+        />
       ) : (
         startCard
       )}

@@ -88,6 +88,15 @@ export function FindingEditor({ data, initialForm, unchangedForm }) {
           />
         )}
         {isEpisode && savedFinding?.type === 'episode' && <EpisodeDoses findingId={form.id} />}
+        {isEpisode && savedFinding?.type !== 'episode' && (
+          <Button
+            variant="outline"
+            icon="pill"
+            label={t('medicines.saveAndRecordDose')}
+            disabled={editor.isAddingPhotos}
+            onPress={editor.saveAndRecordDose}
+          />
+        )}
         <LabSection
           rows={form.labRows}
           history={data.labHistory}

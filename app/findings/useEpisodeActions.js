@@ -12,17 +12,19 @@ import { removeFinding } from '../../actions/findings/saveFinding';
 import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useRepeatDose } from '../../hooks/useRepeatDose';
 import { formatFindingDuration } from '../../lib/findings/formatFindingDuration';
 import { countSecondsBetween, getTimePart } from '../../lib/timestamps';
 import { hideToast, showToast } from '../../store/toastStore';
 
-/** Returns the handlers of the episode cards. All but onStart receive an episode. */
+/** Returns the handlers of the episode cards. All but onStart and onOpenDose receive an episode. */
 export function useEpisodeActions(episodeName) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const services = useServices();
   const [runUndo] = useAction((undoChange) => undoChange());
+  const repeatDose = useRepeatDose();
 
   function offerUndo(message, undoChange) {
     services.haptics.signalSuccess();
@@ -82,5 +84,7 @@ export function useEpisodeActions(episodeName) {
     onOpen: ({ id }) => openScreen('FindingEditor', { findingId: id }),
     onSetEnd: ({ id }) => openScreen('FindingEditor', { findingId: id, endMode: 'time' }),
     onRecordDose: ({ id }) => openScreen('DoseEditor', { findingId: id }),
+    onRepeatDose: ({ id }, dose) => repeatDose({ ...dose, findingId: id }),
+    onOpenDose: (dose) => openScreen('DoseEditor', { doseId: dose.id }),
   };
 }

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -72,7 +73,7 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
     setForm((current) => ({ ...current, attachments: [...current.attachments, ...added] }));
   }, 'findings.photos.failed');
 
-  const [saveForm, isSaving] = useAction(async () => {
+  const [saveAndLeave, isSaving] = useAction(async (navigationAction) => {
     const result = parseForm();
     if (result.finding === null) {
       setWasSubmitted(true);
@@ -82,7 +83,7 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
     await saveFinding(services, result.finding);
     services.haptics.signalSuccess();
     showToast({ message: t('findings.editor.saved') });
-    leaveScreen();
+    leaveScreen(navigationAction);
   });
 
   const [confirmDeletion] = useAction(async () => {
@@ -105,7 +106,9 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
     changeInput,
     addPhotos,
     isAddingPhotos,
-    saveForm,
+    saveForm: () => saveAndLeave(),
+    saveAndRecordDose: () =>
+      saveAndLeave(StackActions.replace('DoseEditor', { findingId: form.id })),
     isSaving,
     confirmDeletion,
   };

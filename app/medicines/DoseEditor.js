@@ -20,6 +20,7 @@ import { useToday } from '../../hooks/useToday';
 import {
   createDoseForm,
   getRepeatDose,
+  listEpisodeRepeatDoses,
   listRepeatDoses,
   parseDoseForm,
 } from '../../lib/medicines/doseForm';
@@ -35,7 +36,9 @@ export function DoseEditor({ dose, episode, medicines, latestDoses, onAddMedicin
   const confirmAction = useConfirm();
 
   const isEpisodeOver = episode !== null && !episode.isOngoing;
-  const repeatDoses = listRepeatDoses(medicines, latestDoses, today);
+  const repeatDoses = episode
+    ? listEpisodeRepeatDoses(medicines, latestDoses, today)
+    : listRepeatDoses(medicines, latestDoses, today);
   const [initialDose] = useState(
     () =>
       dose ?? {
@@ -82,8 +85,10 @@ export function DoseEditor({ dose, episode, medicines, latestDoses, onAddMedicin
       <ScrollContent>
         {episode?.isOngoing && repeatDoses.length > 0 && (
           <>
+            {/* A repeat leaves the screen, which would drop a typed lot number or amount. */}
             <RepeatDoseRows
               doses={repeatDoses}
+              disabled={hasChanges}
               onRepeat={(repeated) => repeatDose({ ...repeated, findingId: episode.id })}
             />
             <SectionTitle>{t('medicines.otherDose')}</SectionTitle>

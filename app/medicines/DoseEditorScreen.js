@@ -23,7 +23,8 @@ async function loadDoseEditor(connection, { doseId = null, findingId = null }) {
 export function DoseEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useQuery(loadDoseEditor, route.params ?? {});
-  const addMedicine = () => navigation.navigate('MedicineEditor');
+  const kind = route.params?.findingId ? 'as_needed' : undefined;
+  const addMedicine = () => navigation.navigate('MedicineEditor', { kind });
   return (
     <Screen>
       <StackHeader title={t('medicines.doseTitle')} />

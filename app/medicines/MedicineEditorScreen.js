@@ -38,7 +38,7 @@ async function loadMedicine(connection, medicineId) {
   };
 }
 
-function MedicineEditor({ medicine, doseCount }) {
+function MedicineEditor({ medicine, doseCount, initialValues }) {
   const { t } = useTranslation();
   const services = useServices();
   const formatter = useFormatter();
@@ -46,7 +46,7 @@ function MedicineEditor({ medicine, doseCount }) {
   const today = useToday();
   const confirmAction = useConfirm();
   const { hasChanges, submitForm, ...fieldProps } = useForm(
-    () => createMedicineForm(medicine, today, formatter),
+    () => ({ ...createMedicineForm(medicine, today, formatter), ...initialValues }),
     (currentForm) => parseMedicineForm(currentForm, medicine, decimalSeparator),
   );
   const { form, changeForm } = fieldProps;
@@ -106,14 +106,17 @@ function MedicineEditor({ medicine, doseCount }) {
   );
 }
 
+/** Route parameters: medicineId to edit a medicine, or kind to preselect it for a new one. */
 export function MedicineEditorScreen({ route }) {
   const { t } = useTranslation();
-  const medicineId = route.params?.medicineId;
+  const { medicineId, kind } = route.params ?? {};
   const query = useInitialQuery(loadMedicine, medicineId);
   return (
     <Screen>
       <StackHeader title={t(medicineId ? 'medicines.medicine' : 'medicines.newMedicine')} />
-      <QueryContent query={query}>{(data) => <MedicineEditor {...data} />}</QueryContent>
+      <QueryContent query={query}>
+        {(data) => <MedicineEditor {...data} initialValues={kind && { kind }} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -5,25 +5,34 @@ import { FINDING_TYPES } from '../../constants/findingTypes';
 import { useFormatter } from '../../context/FormatterContext';
 import { formatStopwatch } from '../../lib/episodes/episodeRules';
 import { formatFindingDuration } from '../../lib/findings/formatFindingDuration';
+import { formatRelativeTime } from '../../lib/findings/formatRelativeTime';
 import { listFindingBadges } from '../../lib/findings/listFindingBadges';
-import { countSecondsBetween, getDatePart, getTimePart } from '../../lib/timestamps';
+import { countSecondsBetween } from '../../lib/timestamps';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { OngoingEpisodeDoses } from './OngoingEpisodeDoses';
 
-export function OngoingEpisodeCard({ episode, now, onEnd, onRecordDose, onOpen, onAddAnother }) {
+export function OngoingEpisodeCard({
+  episode,
+  repeatDose,
+  now,
+  onEnd,
+  onRecordDose,
+  onRepeatDose,
+  onOpenDose,
+  onOpen,
+  onAddAnother,
+}) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { startAt } = episode;
   const elapsedSeconds = Math.max(countSecondsBetween(startAt, now), 0);
   const duration = formatFindingDuration(elapsedSeconds, formatter, t);
-  const badges = listFindingBadges({ ...episode, isOngoing: false }, formatter, t);
-  const time =
-    getDatePart(startAt) === getDatePart(now)
-      ? formatter.formatTime(getTimePart(startAt))
-      : formatter.formatTimestamp(startAt, 'dayMonth');
+  const badges = listFindingBadges({ ...episode, isOngoing: false, doseCount: 0 }, formatter, t);
+  const time = formatRelativeTime(startAt, now, formatter);
 
   // The stopwatch takes the position of the Start button, so that a double tap presses nothing.
   const stopwatch = (
@@ -79,6 +88,13 @@ export function OngoingEpisodeCard({ episode, now, onEnd, onRecordDose, onOpen, 
           onPress={() => onAddAnother(episode)}
         />
       </View>
+      <OngoingEpisodeDoses
+        doses={episode.doses}
+        repeatDose={repeatDose}
+        now={now}
+        onRepeat={(dose) => onRepeatDose(episode, dose)}
+        onOpen={onOpenDose}
+      />
     </Card>
   );
 }

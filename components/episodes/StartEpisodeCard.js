@@ -36,7 +36,7 @@ function LastEpisodeLink({ episode, onPress }) {
   );
 }
 
-/** lastEpisode is today's newest episode that is over, or null. */
+/** lastEpisode is the newest episode of today or yesterday that is over, or null. */
 export function StartEpisodeCard({ episodeName, todayCount, lastEpisode, onStart, onOpen }) {
   const { t } = useTranslation();
   return (

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../context/FormatterContext';
-import { formatAmount } from '../../lib/medicines/formatDosage';
+import { formatDose } from '../../lib/medicines/formatDosage';
 import { ListRow } from '../ui/ListRow';
 
 export const DoseRow = memo(function DoseRow({ dose, onPress }) {
@@ -16,7 +16,7 @@ export const DoseRow = memo(function DoseRow({ dose, onPress }) {
     <ListRow
       icon={dose.findingId ? 'flash' : 'check'}
       color={dose.findingId ? 'red' : 'green'}
-      title={`${dose.medicineName} ${formatAmount(dose, formatter)}`}
+      title={formatDose(dose, formatter)}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => onPress(dose)}
     />

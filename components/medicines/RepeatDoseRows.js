@@ -6,7 +6,7 @@ import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 
 /** One row per dose, with the button that records it as taken now. */
-export function RepeatDoseRows({ doses, onRepeat }) {
+export function RepeatDoseRows({ doses, disabled, onRepeat, style }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return doses.map((dose) => {
@@ -16,6 +16,7 @@ export function RepeatDoseRows({ doses, onRepeat }) {
         key={dose.medicineId}
         title={dose.medicineName}
         subtitle={amount}
+        style={style}
         trailing={
           <Button
             isCompact
@@ -23,6 +24,7 @@ export function RepeatDoseRows({ doses, onRepeat }) {
             icon="check"
             label={t('medicines.takenNow')}
             aria-label={t('medicines.takenNowLabel', { name: dose.medicineName, amount })}
+            disabled={disabled}
             onPress={() => onRepeat(dose)}
           />
         }

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { group, sum } from 'd3-array';
 
 import { splitSeconds } from '../findings/findingTimes';
 import { countSecondsBetween, getDatePart } from '../timestamps';
@@ -19,7 +19,7 @@ export function formatStopwatch(secondCount) {
 }
 
 /**
- * @param {object[]} findings The findings that touch today, oldest first.
+ * @param {object[]} findings The findings that touch today or yesterday, oldest first.
  * @returns {{lastEpisode: object | null, todayCount: number}} lastEpisode is the newest one that
  *   is over, and todayCount sums the counts of those that started today.
  */
@@ -28,6 +28,17 @@ export function summarizeTodayEpisodes(findings, today) {
   const startedToday = episodes.filter((episode) => getDatePart(episode.startAt) === today);
   return {
     lastEpisode: episodes.find((episode) => !episode.isOngoing) ?? null,
-    todayCount: sum(startedToday, (episode) => episode.episodeCount),
+    todayCount: countEpisodes(startedToday),
   };
+}
+
+/** Returns findings, each with the list of the doses that were recorded on it. */
+export function addDoses(findings, doses) {
+  const dosesByFindingId = group(doses, (dose) => dose.findingId);
+  return findings.map((finding) => ({ ...finding, doses: dosesByFindingId.get(finding.id) ?? [] }));
+}
+
+/** Sums the counts of the episodes among findings. */
+export function countEpisodes(findings) {
+  return sum(findings, (finding) => (finding.type === 'episode' ? finding.episodeCount : 0));
 }

@@ -1,6 +1,7 @@
 import { max, median, rollup, sum } from 'd3-array';
 
 import { addMonths, countDaysBetween, getMonthStart } from '../dates';
+import { countEpisodes } from '../episodes/episodeRules';
 import { countMinutesBetween, getDatePart } from '../timestamps';
 import { listEpisodeEvents } from './createPeriod';
 import { countDays, listRuns } from './dayStates';
@@ -19,10 +20,6 @@ import { countDays, listRuns } from './dayStates';
 
 function listStartedEpisodes(period) {
   return listEpisodeEvents(period).map(({ finding }) => finding);
-}
-
-function countEpisodes(episodes) {
-  return sum(episodes, (episode) => episode.episodeCount);
 }
 
 function sumTally(period, module) {

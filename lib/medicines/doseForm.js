@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import { changeTimestamp } from '../findings/findingTimes';
 import { getDatePart, getTimePart } from '../timestamps';
 import { findDosageOnDate, isMedicineStopped } from './dosages';
@@ -33,6 +35,20 @@ export function listRepeatDoses(medicines, latestDoses, today) {
   return [...new Set([...takenMedicines, ...medicines])]
     .filter((medicine) => !isMedicineStopped(medicine, today))
     .map((medicine) => getRepeatDose(medicine, latestDoses, today));
+}
+
+/** Like listRepeatDoses, with the as-needed medicines first. */
+export function listEpisodeRepeatDoses(medicines, latestDoses, today) {
+  const isRegular = ({ medicineId }) =>
+    medicines.find((medicine) => medicine.id === medicineId).kind === 'regular';
+  return sort(listRepeatDoses(medicines, latestDoses, today), (dose) => Number(isRegular(dose)));
+}
+
+/** Returns the repeat of episodeDose, or null if episodeDose is null or its medicine is stopped. */
+export function findEpisodeRepeatDose(medicines, episodeDose, today) {
+  const medicine = medicines.find(({ id }) => id === episodeDose?.medicineId);
+  if (!medicine || isMedicineStopped(medicine, today)) return null;
+  return getRepeatDose(medicine, [episodeDose], today);
 }
 
 /** @returns {DoseForm} */

@@ -7,3 +7,8 @@ export function formatAmount({ amount, unit }, formatter) {
 export function formatDosage(dosage, formatter) {
   return [formatAmount(dosage, formatter), dosage.frequency].filter(Boolean).join(', ');
 }
+
+/** Formats a dose with its medicine: "Naproxen 500 mg". */
+export function formatDose(dose, formatter) {
+  return `${dose.medicineName} ${formatAmount(dose, formatter)}`;
+}

@@ -61,7 +61,7 @@ const SECTION_REMOVERS = {
     ...mapEpisodes(evaluation, (episodes) => ({ ...episodes, treatedCount: null })),
     currentMedicines: [],
     medicineChanges: [],
-    findings: evaluation.findings.map((finding) => ({ ...finding, doseCount: 0 })),
+    findings: evaluation.findings.map((finding) => ({ ...finding, doseCount: 0, doses: [] })),
   }),
   labs: (evaluation) => ({
     ...evaluation,

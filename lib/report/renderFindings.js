@@ -2,8 +2,10 @@ import { groups } from 'd3-array';
 
 import { formatFlaggedLabValue } from '../evaluation/formatFigures';
 import { formatFindingDuration } from '../findings/formatFindingDuration';
+import { formatRelativeTime } from '../findings/formatRelativeTime';
 import { formatLabRange } from '../labs/formatLabValue';
 import { getLabFlag, isOutOfRange } from '../labs/getLabFlag';
+import { formatDose } from '../medicines/formatDosage';
 import { countSecondsBetween, getDatePart, getTimePart } from '../timestamps';
 import { formatValue } from '../values/formatValue';
 import { html } from './html';
@@ -25,6 +27,17 @@ function listFacts(finding, { t, formatter }) {
     severity !== null && t('report.finding.severity', { severity }),
     doseCount > 0 && t('report.finding.treated'),
   ].filter(Boolean);
+}
+
+function formatDoses({ doses, startAt }, { t, formatter }) {
+  const texts = doses.map((dose) => {
+    const details = [
+      formatRelativeTime(dose.takenAt, startAt, formatter),
+      dose.lotNumber && t('medicines.lot', { lotNumber: dose.lotNumber }),
+    ];
+    return `${formatDose(dose, formatter)} (${details.filter(Boolean).join(', ')})`;
+  });
+  return texts.join(' · ');
 }
 
 function renderLabValues({ labValues }, localization) {
@@ -51,6 +64,7 @@ function createFullRow(finding, detailModules, localization) {
     );
   const markup = html`<p><b>${finding.title}</b> <span class="muted">${facts.join(' · ')}</span></p>
     <p>${details.join(' · ')}</p>
+    <p>${formatDoses(finding, localization)}</p>
     <p>${renderLabValues(finding, localization)}</p>
     <p class="note muted">${finding.description}</p>`;
   return [formatter.formatTimestamp(finding.startAt, 'medium'), { markup }];
@@ -61,6 +75,7 @@ function renderCompactFinding(finding, localization) {
   return [
     localization.formatter.formatTime(getTimePart(finding.startAt)),
     facts.length > 0 && ` (${facts.join(', ')})`,
+    finding.doses.length > 0 && html` <b>${formatDoses(finding, localization)}</b>`,
     finding.labValues.length > 0 && [' ', renderLabValues(finding, localization)],
     finding.description !== '' && html` <i>${finding.description}</i>`,
   ];

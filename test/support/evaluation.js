@@ -3,6 +3,7 @@
 import { createTranslator } from '../../i18n';
 import { createFormatter } from '../../lib/createFormatter';
 import { addDays } from '../../lib/dates';
+import { addDoses } from '../../lib/episodes/episodeRules';
 import { evaluateRecords } from '../../lib/evaluation/evaluateRecords';
 import { addPreviousLabValues } from '../../lib/evaluation/listLabSeries';
 import { createFinding } from '../../lib/findings/createFinding';
@@ -93,7 +94,11 @@ export function createReportHtml(
   const localization = createLocalization(language);
   const evaluation = createEvaluation(records, localization);
   const input = {
-    evaluation: { ...evaluation, labSeries: addPreviousLabValues(evaluation.labSeries, []) },
+    evaluation: {
+      ...evaluation,
+      labSeries: addPreviousLabValues(evaluation.labSeries, []),
+      findings: addDoses(evaluation.findings, records.doses ?? []),
+    },
     patientName: '',
     conditionLabel: null,
     questions: [],

@@ -52,6 +52,7 @@ export function EntryForm({ record, isToday, hasDraftFailure, onDraftWrite, onCl
               module={module}
               savedValue={record.entry?.values[module.id]}
               previousValue={record.previousValues[module.id]}
+              episodeCount={record.episodeCount}
               isToday={isToday}
             />
           </View>

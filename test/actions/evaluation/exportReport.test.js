@@ -1,8 +1,11 @@
 import { exportReport } from '../../../actions/evaluation/exportReport';
+import { saveDose } from '../../../actions/medicines/saveDose';
+import { saveMedicine } from '../../../actions/medicines/saveMedicine';
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertDose } from '../../../db/doses';
-import { upsertMedicine } from '../../../db/medicines';
+import { listMedicines, upsertMedicine } from '../../../db/medicines';
 import { createLocalization, getReportText } from '../../support/evaluation';
+import { seedFindings } from '../../support/findings';
 import {
   createDocumentationDiary,
   createLabValue,
@@ -87,6 +90,31 @@ test('only the doses of the period are counted', async () => {
 
   expect(await exportText(services)).toContain('Naproxen 500 mg As needed · 2 doses logged');
 });
+
+test.each([0, 60])(
+  'an episode is listed with its doses among %i other findings',
+  async (otherCount) => {
+    const services = await createDocumentationDiary();
+    const episode = { id: 'attack', type: 'episode', startAt: '2027-01-09T23:00:00+01:00' };
+    await seedFindings(services, [episode, ...new Array(otherCount).fill({})]);
+    const dosage = {
+      amount: 30,
+      unit: 'mg',
+      frequency: '',
+      startDate: '2026-01-01',
+      endDate: null,
+    };
+    await saveMedicine(services, { name: 'Icatibant', kind: 'as_needed', dosages: [dosage] });
+    const [medicine] = await services.database.read(listMedicines);
+    const dose = { medicineId: medicine.id, findingId: 'attack', amount: 30, unit: 'mg' };
+    await saveDose(services, { ...dose, takenAt: '2027-01-09T23:20:00+01:00', lotNumber: 'A7' });
+    await saveDose(services, { ...dose, takenAt: '2027-01-10T05:30:00+01:00' });
+
+    expect(await exportText(services)).toContain(
+      'Icatibant 30 mg (23:20, Lot A7) · Icatibant 30 mg (10 Jan, 05:30)',
+    );
+  },
+);
 
 test('modules follow the current template, and archived ones come last', async () => {
   const services = await createDocumentationDiary();

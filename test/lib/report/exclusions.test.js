@@ -26,6 +26,16 @@ const records = {
     createLabResult('2027-01-11', { value: 12 }),
     createEpisode('2027-01-12', { type: 'visit', title: 'Check-up' }),
   ],
+  doses: [
+    {
+      findingId: '2027-01-09',
+      medicineName: 'Naproxen',
+      amount: 500,
+      unit: 'mg',
+      takenAt: '2027-01-09T08:20:00+01:00',
+      lotNumber: 'A7',
+    },
+  ],
   medicines: [createMedicine('Colchicine', ['2027-01-09', null, 1])],
 };
 
@@ -39,9 +49,12 @@ test.each([
   [{ moduleIds: ['brief_seizures'] }, ['Brief seizures']],
   [{ moduleIds: ['free_note'] }, ['Felt low']],
   [{ sectionIds: ['notes'] }, ['Argued at work', 'Felt low', 'After wine']],
-  [{ sectionIds: ['medicines'] }, ['Colchicine', 'Medicine change', 'Treated', 'treated']],
+  [
+    { sectionIds: ['medicines'] },
+    ['Colchicine', 'Medicine change', 'Treated', 'treated', 'Naproxen'],
+  ],
   [{ sectionIds: ['labs'] }, ['CRP', 'Blood test']],
-  [{ sectionIds: ['findings'] }, ['Check-up', 'Attack']],
+  [{ sectionIds: ['findings'] }, ['Check-up', 'Attack', 'Lot A7']],
   [{ sectionIds: ['charts'] }, ['Course over time']],
   [{ sectionIds: ['statistics'] }, ['Daily values', 'Main symptoms']],
   [{ sectionIds: ['episodes'] }, ['Episode', 'Attack', 'Stress', 'Brief seizures']],

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/controls';
+import { createDiary } from '../../support/diary';
+import { renderHome, withinField } from '../../support/diaryScreens';
+import { seedFindings } from '../../support/findings';
+
+async function renderWithEpisodes(...episodes) {
+  const services = await createDiary({ dailyItems: ['episode', 'brief_seizures', 'pain'] });
+  await seedFindings(
+    services,
+    episodes.map((episode) => ({ type: 'episode', ...episode })),
+  );
+  await renderHome(services);
+}
+
+test('the episode modules name the episodes of the day, and stay unanswered', async () => {
+  await renderWithEpisodes(
+    { startAt: '2027-01-13T23:00:00+01:00', endAt: '2027-01-14T01:00:00+01:00' },
+    { startAt: '2027-01-14T08:00:00+01:00', episodeCount: 2 },
+  );
+
+  await pressButton('New entry');
+
+  const hint = 'Episode already recorded 3 times for this day';
+  expect(await screen.findByText('0 of 3 answered')).toBeOnTheScreen();
+  expect(withinField('episode').getByText(hint)).toBeOnTheScreen();
+  expect(withinField('brief_seizures').getByText(hint)).toBeOnTheScreen();
+  expect(withinField('pain').queryByText(hint)).toBeNull();
+});
+
+test("yesterday's episode is offered on Home, and absent from today's entry", async () => {
+  await renderWithEpisodes({ startAt: '2027-01-13T23:50:00+01:00' });
+  expect(
+    await screen.findByRole('button', { name: /^Add details.*13 Jan, 23:50/ }),
+  ).toBeOnTheScreen();
+
+  await pressButton('New entry');
+
+  expect(await screen.findByText('0 of 3 answered')).toBeOnTheScreen();
+  expect(screen.queryByText(/already recorded/)).toBeNull();
+});
