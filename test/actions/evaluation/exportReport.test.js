@@ -4,14 +4,10 @@ import { saveMedicine } from '../../../actions/medicines/saveMedicine';
 import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertDose } from '../../../db/doses';
 import { listMedicines, upsertMedicine } from '../../../db/medicines';
+import { createDiary } from '../../support/diary';
+import { storeEntry } from '../../support/entries';
 import { createLocalization, getReportText } from '../../support/evaluation';
-import { seedFindings } from '../../support/findings';
-import {
-  createDocumentationDiary,
-  createLabValue,
-  storeEntry,
-  storeFinding,
-} from '../../support/research';
+import { createLabValue, storeFinding, storeFindings } from '../../support/findings';
 
 const RANGE = { startDate: '2027-01-08', endDate: '2027-01-14' };
 
@@ -25,7 +21,7 @@ test.each([
   ['US', 'letter'],
   [null, 'a4'],
 ])('the region %s prints on %s', async (regionCode, paperSize) => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   services.locale.setLocale({ regionCode });
 
   await exportText(services);
@@ -34,7 +30,7 @@ test.each([
 });
 
 test('the PDF is moved to the exports directory', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
 
   await exportText(services);
 
@@ -44,7 +40,7 @@ test('the PDF is moved to the exports directory', async () => {
 });
 
 test('the previous lab value can lie before the period', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   const results = [
     ['2025-03-01', 'CRP', 1],
     ['2026-06-01', 'crp', 2],
@@ -65,7 +61,7 @@ test('the previous lab value can lie before the period', async () => {
 });
 
 test('only the doses of the period are counted', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   const amount = { amount: 500, unit: 'mg' };
   await services.database.write(async (connection) => {
     await upsertMedicine(connection, {
@@ -94,9 +90,9 @@ test('only the doses of the period are counted', async () => {
 test.each([0, 60])(
   'an episode is listed with its doses among %i other findings',
   async (otherCount) => {
-    const services = await createDocumentationDiary();
+    const services = await createDiary();
     const episode = { id: 'attack', type: 'episode', startAt: '2027-01-09T23:00:00+01:00' };
-    await seedFindings(services, [episode, ...new Array(otherCount).fill({})]);
+    await storeFindings(services, [episode, ...new Array(otherCount).fill({})]);
     const dosage = {
       amount: 30,
       unit: 'mg',
@@ -117,7 +113,7 @@ test.each([0, 60])(
 );
 
 test('modules follow the current template, and archived ones come last', async () => {
-  const services = await createDocumentationDiary();
+  const services = await createDiary();
   await storeEntry(services, '2027-01-10', { pain: 1, fatigue: 2, mood: 3 });
   await saveTemplate(services, 'daily', ['mood', 'fatigue']);
 

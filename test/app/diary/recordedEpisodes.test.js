@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../support/controls';
 import { createDiary } from '../../support/diary';
 import { renderHome, withinField } from '../../support/diaryScreens';
-import { seedFindings } from '../../support/findings';
+import { storeFindings } from '../../support/findings';
 
 async function renderWithEpisodes(...episodes) {
   const services = await createDiary({ dailyItems: ['episode', 'brief_seizures', 'pain'] });
-  await seedFindings(
+  await storeFindings(
     services,
     episodes.map((episode) => ({ type: 'episode', ...episode })),
   );

@@ -5,7 +5,9 @@ import { saveMedicine } from '../../../actions/medicines/saveMedicine';
 import { listDoses } from '../../../db/doses';
 import { listMedicines } from '../../../db/medicines';
 import { enterText, pressButton } from '../../support/controls';
-import { createFindingsDiary, openNewFinding, readFindings } from '../../support/findings';
+import { createDiary } from '../../support/diary';
+import { readFindings } from '../../support/findings';
+import { openNewFinding } from '../../support/findingScreens';
 import { renderApp } from '../../support/renderApp';
 
 const EARLIER_EPISODE = {
@@ -17,7 +19,7 @@ const EARLIER_EPISODE = {
 
 /** Midazolam was taken on an earlier episode, and the regular Clobazam after it. */
 async function createTreatedDiary({ endDate = null } = {}) {
-  const services = await createFindingsDiary({
+  const services = await createDiary({
     conditionCode: 'dravet_syndrome',
     findings: [EARLIER_EPISODE],
   });
@@ -102,7 +104,7 @@ test('"Taken now" is disabled once a lot number is typed', async () => {
 });
 
 test('a medicine that is added from an episode defaults to as needed', async () => {
-  await startEpisode(await createFindingsDiary());
+  await startEpisode(await createDiary());
   await pressButton('Medicine taken');
 
   await pressButton('Add a medicine');
