@@ -4,8 +4,8 @@ import { listFindingsInRange } from '../../db/findings';
 import { listModules } from '../../db/modules';
 import { getCurrentTemplate, getTemplate } from '../../db/templates';
 import { addDays } from '../../lib/dates';
-import { listFormModules } from '../../lib/diary/entryForm';
 import { countEpisodes } from '../../lib/episodes/episodeRules';
+import { listFormModules } from '../../lib/modules/listFormModules';
 
 /** Loads what the editor of date shows. A date that has a record keeps its template version. */
 export async function loadEntryEditor(connection, { date }) {
@@ -17,6 +17,7 @@ export async function loadEntryEditor(connection, { date }) {
 
   const templateVersionId = (draft ?? entry)?.templateVersionId ?? currentTemplate.id;
   const template = await getTemplate(connection, templateVersionId);
+  const templateIds = template.modules.map((module) => module.id);
   const answeredIds = Object.keys({ ...entry?.values, ...draft?.inputs });
 
   return {
@@ -26,7 +27,7 @@ export async function loadEntryEditor(connection, { date }) {
     previousValues: previousEntry?.values ?? {},
     episodeCount: countEpisodes(findings),
     templateVersionId,
-    modules: listFormModules(template, await listModules(connection), answeredIds),
+    modules: listFormModules(await listModules(connection), templateIds, answeredIds),
     currentTemplate,
   };
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { EpisodeCountCard } from '../../components/episodes/EpisodeCountCard';
 import { ModuleField } from '../../components/form/ModuleField';
 import { Button } from '../../components/ui/Button';
-import { listDetailModules } from '../../lib/findings/findingForm';
+import { listFormModules } from '../../lib/modules/listFormModules';
 
 const MemoizedModuleField = memo(ModuleField);
 
@@ -25,7 +25,7 @@ export function EpisodeDetails({ editor, modules, currentModuleIds, trackLayout 
         onChange={(episodeCount) => editor.changeForm({ episodeCount })}
         onLayout={trackLayout('episodeCount')}
       />
-      {listDetailModules(form, modules, currentModuleIds).map((module) => (
+      {listFormModules(modules, currentModuleIds, Object.keys(form.inputs)).map((module) => (
         <View key={module.id} onLayout={trackLayout(`inputs.${module.id}`)}>
           <MemoizedModuleField
             module={module}

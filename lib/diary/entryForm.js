@@ -19,12 +19,6 @@ export function hasUnsavedChanges(form, savedForm) {
   return form.note !== savedForm.note || !isEqual(omitBlankInputs(form.inputs), savedForm.inputs);
 }
 
-/** Lists the template's modules, then each other module that is in answeredIds. */
-export function listFormModules(template, modules, answeredIds) {
-  const moduleIds = new Set([...template.modules.map((module) => module.id), ...answeredIds]);
-  return [...moduleIds].map((moduleId) => modules.find((module) => module.id === moduleId));
-}
-
 function omitArchivedOptions(module, value) {
   const isActive = (code) => !module.options.find((option) => option.code === code).isArchived;
   if (module.fieldType === 'multichoice') return value.filter(isActive);

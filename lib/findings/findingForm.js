@@ -118,14 +118,6 @@ export function changeType(form, type, episodeName, timeZone) {
   return { ...form, type, title, endAt, endMode: endAt === null ? 'unknown' : 'time' };
 }
 
-/** Lists the current detail questions, followed by earlier ones that form has an input for. */
-export function listDetailModules(form, modules, currentModuleIds) {
-  const earlierIds = Object.keys(form.inputs).filter((id) => !currentModuleIds.includes(id));
-  return [...currentModuleIds, ...earlierIds].map((id) =>
-    modules.find((module) => module.id === id),
-  );
-}
-
 /** Returns whether saving would drop input that only an episode can hold. */
 export function hasUnusedEpisodeDetails(form) {
   return form.type !== 'episode' && (form.episodeCount !== '1' || !isBlankInput(form.inputs));

@@ -6,17 +6,13 @@ import {
   discardFindingDraft,
   saveFindingDraft,
 } from '../../../actions/findings/findingDraft';
-import { removeFinding, saveFinding } from '../../../actions/findings/saveFinding';
 import { loadFindingEditor } from '../../../actions/findings/loadFindingEditor';
-import {
-  changeType,
-  createFindingForm,
-  listDetailModules,
-  toFindingForm,
-} from '../../../lib/findings/findingForm';
+import { removeFinding, saveFinding } from '../../../actions/findings/saveFinding';
+import { changeType, createFindingForm, toFindingForm } from '../../../lib/findings/findingForm';
 import { parseFindingForm } from '../../../lib/findings/parseFindingForm';
 import { createLabRow } from '../../../lib/labs/labRow';
 import { describeModule } from '../../../lib/modules/describeModule';
+import { listFormModules } from '../../../lib/modules/listFormModules';
 import { getCurrentTimestamp } from '../../../lib/timestamps';
 import { answerFields, answersArbitrary } from './answerFields';
 import { createCommand, indexArbitrary } from './createCommand';
@@ -50,7 +46,7 @@ async function loadEditor({ services, t, formatter }, id) {
   const form = draft ?? unchangedForm;
   return {
     form,
-    shownModules: listDetailModules(form, modules, questions.currentModuleIds),
+    shownModules: listFormModules(modules, questions.currentModuleIds, Object.keys(form.inputs)),
     context: { modules, savedFinding, now, timeZone: services.clock.getTimeZone(), formatter },
   };
 }
