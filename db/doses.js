@@ -1,3 +1,5 @@
+import { addDays } from '../lib/dates';
+
 /**
  * @typedef {object} Dose A dose that was taken.
  * @property {string} id
@@ -90,4 +92,16 @@ export function upsertDose(connection, dose) {
 
 export function deleteDose(connection, id) {
   return connection.runAsync('DELETE FROM doses WHERE id = ?', [id]);
+}
+
+/** Returns the number of doses taken in the inclusive date range, by medicine ID. */
+export async function countDosesByMedicine(connection, { startDate, endDate }) {
+  const rows = await connection.getAllAsync(
+    `SELECT medicine_id AS medicineId, count(*) AS doseCount
+     FROM doses INDEXED BY doses_by_time
+     WHERE taken_at >= ? AND taken_at < ?
+     GROUP BY medicine_id`,
+    [startDate, addDays(endDate, 1)],
+  );
+  return Object.fromEntries(rows.map((row) => [row.medicineId, row.doseCount]));
 }

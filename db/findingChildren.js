@@ -58,3 +58,17 @@ export function listRecentLabValues(connection, limit) {
     [limit],
   );
 }
+
+/** Lists the latest lab value before date for each spelling of name and unit, oldest first. */
+export function listLatestLabValuesBefore(connection, date) {
+  // With max(), SQLite takes the other columns from the row that has the maximum.
+  return connection.getAllAsync(
+    `SELECT max(start_at) AS startAt, start_date AS date, name, comparator, value, unit,
+       ref_low AS refLow, ref_high AS refHigh
+     FROM lab_values JOIN findings ON findings.id = lab_values.finding_id
+     WHERE start_at < ?
+     GROUP BY name, unit
+     ORDER BY startAt`,
+    [date],
+  );
+}

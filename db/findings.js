@@ -120,3 +120,14 @@ export async function upsertFinding(connection, finding) {
   );
   await replaceFindingChildren(connection, finding);
 }
+
+/** Returns the date of the latest doctor visit before date, or null. */
+export async function getLastVisitDate(connection, date) {
+  const row = await connection.getFirstAsync(
+    `SELECT start_date AS date FROM findings
+     WHERE type = 'visit' AND start_at < ?
+     ORDER BY start_at DESC LIMIT 1`,
+    [date],
+  );
+  return row?.date ?? null;
+}

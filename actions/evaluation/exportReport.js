@@ -1,6 +1,6 @@
 import { REPORT_MARGIN_POINTS } from '../../constants/report';
 import { listDosesOfEpisodes } from '../../db/doses';
-import { listLatestLabValuesBefore } from '../../db/evaluation';
+import { listLatestLabValuesBefore } from '../../db/findingChildren';
 import { getProfile } from '../../db/profile';
 import { getSettings } from '../../db/settings';
 import { addDoses } from '../../lib/episodes/episodeRules';

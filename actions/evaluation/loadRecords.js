@@ -1,6 +1,6 @@
+import { countDosesByMedicine } from '../../db/doses';
 import { listEntries } from '../../db/entries';
 import { listDrafts } from '../../db/entryDrafts';
-import { countDosesByMedicine } from '../../db/evaluation';
 import { listFindingsInRange } from '../../db/findings';
 import { listMedicines } from '../../db/medicines';
 import { listOrderedModules } from '../../db/templates';

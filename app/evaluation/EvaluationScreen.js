@@ -11,7 +11,7 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { ExclusionNotice } from '../../components/report/ExclusionNotice';
 import { ExportButton } from '../../components/report/ExportButton';
 import { useFormatter } from '../../context/FormatterContext';
-import { getLastVisitDate } from '../../db/evaluation';
+import { getLastVisitDate } from '../../db/findings';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
 import { findRangeError, formatRange, getTrailingDays } from '../../lib/dateRanges';
