@@ -1,7 +1,8 @@
 import { updateCondition } from '../../db/profile';
 import { getCurrentTemplate } from '../../db/templates';
 import { listMissingStarterKeys } from '../../lib/modules/conditions';
-import { writeTemplate } from './saveTemplate';
+import { loadSetup } from './loadSetup';
+import { writeSetup } from './writeSetup';
 
 /** Returns, for each scope, the active keys and the starter set's keys that are not among them. */
 export async function compareStarterSet(connection, conditionCode, regionCode) {
@@ -22,7 +23,11 @@ export function applyStarterSet(services, conditionCode, conditionLabel = null) 
     await updateCondition(connection, { conditionCode, conditionLabel });
     const comparisons = await compareStarterSet(connection, conditionCode, regionCode);
     for (const { scope, activeKeys, missingKeys } of comparisons) {
-      await writeTemplate(connection, services, scope, [...activeKeys, ...missingKeys]);
+      const setup = await loadSetup(connection, { scope, regionCode });
+      await writeSetup(connection, services, {
+        ...setup,
+        activeKeys: [...activeKeys, ...missingKeys],
+      });
     }
   });
 }

@@ -1,12 +1,12 @@
 import { range } from 'd3-array';
 
-import { saveTemplate } from '../../actions/setup/saveTemplate';
 import { updateCondition } from '../../db/profile';
 import { resolveLanguage } from '../../i18n';
 import { addDays } from '../../lib/dates';
 import { createTimestamp, getToday, toTimestamp } from '../../lib/timestamps';
 import { createRandom } from './createRandom';
 import { DEMO_TEXTS } from './demoTexts';
+import { saveTemplate } from './saveTemplate';
 import { storeScenario } from './storeScenario';
 
 // Every position in time is a number of days before today.

@@ -1,11 +1,11 @@
 import { range } from 'd3-array';
 
-import { saveTemplate } from '../../actions/setup/saveTemplate';
 import { MODULE_CATALOG } from '../../constants/moduleCatalog';
 import { addDays } from '../../lib/dates';
 import { createTimestamp, getToday, toClockTime, toTimestamp } from '../../lib/timestamps';
 import { createRandom } from './createRandom';
 import { DEMO_TEXTS } from './demoTexts';
+import { saveTemplate } from './saveTemplate';
 import { storeScenario } from './storeScenario';
 
 const MODULE_COUNT = 30;

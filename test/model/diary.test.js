@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { buildCsvFiles } from '../../actions/export/exportCsv';
-import { saveTemplate } from '../../actions/setup/saveTemplate';
 import { createFakeClock } from '../../dev/fakes/clock';
+import { saveTemplate } from '../../dev/scenarios/saveTemplate';
 import { createTranslator } from '../../i18n';
 import { createFormatter } from '../../lib/createFormatter';
 import { readPhotos } from '../support/backups';

@@ -1,7 +1,7 @@
-import { writeTemplate } from '../../actions/setup/saveTemplate';
 import { updateCondition } from '../../db/profile';
 import { updateSettings } from '../../db/settings';
 import { getCurrentTemplate } from '../../db/templates';
+import { writeTemplate } from '../../dev/scenarios/saveTemplate';
 import { listMissingStarterKeys } from '../../lib/modules/conditions';
 
 /**

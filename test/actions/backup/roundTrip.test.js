@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { deleteAllData } from '../../../actions/cleanup/deleteAllData';
 import { buildCsvFiles } from '../../../actions/export/exportCsv';
-import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertDose } from '../../../db/doses';
 import { upsertEntry } from '../../../db/entries';
 import { upsertDraft } from '../../../db/entryDrafts';
 import { upsertFinding } from '../../../db/findings';
 import { upsertMedicine } from '../../../db/medicines';
 import { loadScenario } from '../../../dev/scenarios/loadScenario';
+import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { createTranslator } from '../../../i18n';
 import { createFormatter } from '../../../lib/createFormatter';
 import { addDays } from '../../../lib/dates';

@@ -1,9 +1,9 @@
 import { exportReport } from '../../../actions/evaluation/exportReport';
 import { saveDose } from '../../../actions/medicines/saveDose';
 import { saveMedicine } from '../../../actions/medicines/saveMedicine';
-import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertDose } from '../../../db/doses';
 import { listMedicines, upsertMedicine } from '../../../db/medicines';
+import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';
 import { createLocalization, getReportText } from '../../support/evaluation';

@@ -1,8 +1,8 @@
 import { saveDose } from '../../../actions/medicines/saveDose';
 import { saveMedicine } from '../../../actions/medicines/saveMedicine';
-import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertDraft } from '../../../db/entryDrafts';
 import { getCurrentTemplate } from '../../../db/templates';
+import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { readExportedTables } from '../../support/csv';
 import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';

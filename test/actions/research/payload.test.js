@@ -1,7 +1,7 @@
 import { setConditionSharing } from '../../../actions/research/setConditionSharing';
 import { uploadPendingBatches } from '../../../actions/research/uploadPendingBatches';
 import { applyStarterSet } from '../../../actions/setup/applyStarterSet';
-import { saveTemplate } from '../../../actions/setup/saveTemplate';
+import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { addDays } from '../../../lib/dates';
 import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { uploadPendingBatches } from '../../../actions/research/uploadPendingBatches';
 import { applyStarterSet } from '../../../actions/setup/applyStarterSet';
-import { saveTemplate } from '../../../actions/setup/saveTemplate';
+import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';
 import { createLabValue, storeFinding } from '../../support/findings';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertModule } from '../../../db/modules';
+import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { pressButton, pressRadio } from '../../support/controls';
 import { createDiary } from '../../support/diary';
 import { renderHome } from '../../support/diaryScreens';

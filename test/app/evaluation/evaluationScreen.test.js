@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { saveTemplate } from '../../../actions/setup/saveTemplate';
 import { upsertDraft } from '../../../db/entryDrafts';
+import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { pressButton, pressRadio } from '../../support/controls';
 import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveTemplate } from '../../../actions/setup/saveTemplate';
+import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { enterText, pressButton, pressRadio } from '../../support/controls';
 import { createDiary } from '../../support/diary';
 import { readFindings } from '../../support/findings';

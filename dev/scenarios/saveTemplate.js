@@ -1,7 +1,7 @@
+import { loadSetup } from '../../actions/setup/loadSetup';
+import { writeSetup } from '../../actions/setup/writeSetup';
 import { getCurrentTemplate } from '../../db/templates';
 import { activateModule, addCustomModule, findModule } from '../../lib/modules/setup';
-import { loadSetup } from './loadSetup';
-import { writeSetup } from './writeSetup';
 
 function appendItem(setup, item) {
   if (typeof item !== 'string') return addCustomModule(setup, item);
