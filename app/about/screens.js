@@ -1,3 +1,0 @@
-import { AboutScreen } from './AboutScreen';
-
-export const ABOUT_SCREENS = { About: AboutScreen };

@@ -1,3 +1,0 @@
-import { ReportScreen } from './ReportScreen';
-
-export const EVALUATION_SCREENS = { Report: ReportScreen };

@@ -1,3 +1,0 @@
-import { ExportScreen } from './ExportScreen';
-
-export const EXPORT_SCREENS = { Export: ExportScreen };

@@ -1,4 +1,0 @@
-import { ModuleEditorScreen } from './ModuleEditorScreen';
-import { ModuleSetupScreen } from './ModuleSetupScreen';
-
-export const MODULES_SCREENS = { ModuleSetup: ModuleSetupScreen, ModuleEditor: ModuleEditorScreen };

@@ -1,3 +1,0 @@
-import { RemindersScreen } from './RemindersScreen';
-
-export const REMINDERS_SCREENS = { Reminders: RemindersScreen };

@@ -1,3 +1,0 @@
-import { SearchScreen } from './SearchScreen';
-
-export const SEARCH_SCREENS = { Search: SearchScreen };
