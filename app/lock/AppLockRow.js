@@ -5,6 +5,7 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useAction } from '../../hooks/useAction';
+import { useAlert } from '../../hooks/useAlert';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { showToast } from '../../store/toastStore';
@@ -12,18 +13,15 @@ import { showToast } from '../../store/toastStore';
 export function AppLockRow() {
   const { t } = useTranslation();
   const services = useServices();
-  const { authenticator, dialogs } = services;
+  const { authenticator } = services;
+  const showAlert = useAlert();
   const { isAppLockEnabled } = useSettings();
   const storeSettings = useUpdateSettings();
   const [hasPasscode] = useDeviceStatus(authenticator.isAvailable);
 
   const [changeEnabled] = useAction(async (shouldEnable) => {
     if (shouldEnable && !(await authenticator.isAvailable())) {
-      await dialogs.choose({
-        title: t('lock.noPasscode.title'),
-        message: t('lock.noPasscode.message'),
-        buttons: [{ id: 'ok', label: t('common.ok') }],
-      });
+      await showAlert('lock.noPasscode');
       return;
     }
     const message = t(shouldEnable ? 'lock.prompt.enable' : 'lock.prompt.disable');
