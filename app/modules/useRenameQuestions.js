@@ -25,10 +25,10 @@ export function useRenameQuestions() {
     return buttonId ?? 'cancel';
   }
 
-  return async function askRenameQuestions(setup, original, values) {
-    const { isLabelRenamed, renamedOptions } = findAmbiguousRenames(setup, original, values, t);
+  return async function askRenameQuestions(setup, original, fields) {
+    const { isLabelRenamed, renamedOptions } = findAmbiguousRenames(setup, original, fields, t);
     if (isLabelRenamed) {
-      const labels = { label: values.label, previousLabel: getModuleLabel(original, t) };
+      const labels = { label: fields.label, previousLabel: getModuleLabel(original, t) };
       const answer = await askQuestion('setup.rename', labels);
       if (answer === 'cancel') return null;
       if (answer === 'new') return { isNewModule: true };

@@ -14,10 +14,10 @@ import { findKeyForUnit } from './units';
  * Returns the module that takes the edited type and unit: original itself, its catalog sibling, or
  * null when only a new custom module can.
  */
-function findEditTarget(setup, original, values) {
-  if (isUnusedCustomModule(setup, original) || !hasDifferentMeasure(original, values))
+function findEditTarget(setup, original, fields) {
+  if (isUnusedCustomModule(setup, original) || !hasDifferentMeasure(original, fields))
     return original;
-  const key = values.fieldType === original.fieldType && findKeyForUnit(original.key, values.unit);
+  const key = fields.fieldType === original.fieldType && findKeyForUnit(original.key, fields.unit);
   return key ? findModule(setup, key) : null;
 }
 
@@ -25,19 +25,19 @@ function findEditTarget(setup, original, values) {
  * Returns the renames that could change the meaning of a key or option code, about which only the
  * user can decide. A catalog key has a fixed meaning even before it has values.
  */
-export function findAmbiguousRenames(setup, original, values, t) {
-  if (isUnusedCustomModule(setup, original) || !findEditTarget(setup, original, values)) {
+export function findAmbiguousRenames(setup, original, fields, t) {
+  if (isUnusedCustomModule(setup, original) || !findEditTarget(setup, original, fields)) {
     return { isLabelRenamed: false, renamedOptions: [] };
   }
   return {
-    isLabelRenamed: values.label !== getModuleLabel(original, t),
-    renamedOptions: listRenamedOptions(original.options, values.options, t),
+    isLabelRenamed: fields.label !== getModuleLabel(original, t),
+    renamedOptions: listRenamedOptions(original.options, fields.options, t),
   };
 }
 
-export function createModule(setup, values, replacedKey) {
-  const optionLabels = values.options.map(({ label }) => label);
-  return addCustomModule(setup, { ...values, optionLabels }, replacedKey);
+export function createModule(setup, fields, replacedKey) {
+  const optionLabels = fields.options.map(({ label }) => label);
+  return addCustomModule(setup, { ...fields, optionLabels }, replacedKey);
 }
 
 // A null label follows the app's language, so it is kept unless the user typed another name.
@@ -47,34 +47,34 @@ function resolveLabel(target, label, t) {
 }
 
 /**
- * Applies the parsed form values to original and activates the result at original's position.
+ * Applies the parsed form fields to original and activates the result at original's position.
  * @param {{isNewModule?: boolean, newOptionCodes?: string[]}} decisions Whether the renamed module
  *   is another item, and the codes of the renamed options that are other answers.
  * @returns {import('./setup').Setup}
  */
-export function editModule(setup, original, values, t, decisions = {}) {
+export function editModule(setup, original, fields, t, decisions = {}) {
   const { isNewModule = false, newOptionCodes = [] } = decisions;
-  const target = isNewModule ? null : findEditTarget(setup, original, values);
-  if (!target) return createModule(setup, values, original.key);
+  const target = isNewModule ? null : findEditTarget(setup, original, fields);
+  if (!target) return createModule(setup, fields, original.key);
 
-  const editedOptions = values.options.map((option) =>
+  const editedOptions = fields.options.map((option) =>
     newOptionCodes.includes(option.code) ? { ...option, code: null } : option,
   );
   const editedModule = {
     ...target,
-    ...values,
-    label: resolveLabel(target, values.label, t),
-    unit: target.isCustom ? values.unit : target.unit,
-    options: hasOptions(values.fieldType) ? mergeOptions(target.options, editedOptions, t) : [],
+    ...fields,
+    label: resolveLabel(target, fields.label, t),
+    unit: target.isCustom ? fields.unit : target.unit,
+    options: hasOptions(fields.fieldType) ? mergeOptions(target.options, editedOptions, t) : [],
   };
   return activateModule(updateModule(setup, editedModule), target.key, original.key);
 }
 
-/** Returns the module that values would give, with every rename taken as the same item. */
-export function previewModule(setup, original, values, t) {
+/** Returns the module that fields would give, with every rename taken as the same item. */
+export function previewModule(setup, original, fields, t) {
   const soloSetup = { ...setup, activeKeys: [] };
   const nextSetup = original
-    ? editModule(soloSetup, original, values, t)
-    : createModule(soloSetup, values);
+    ? editModule(soloSetup, original, fields, t)
+    : createModule(soloSetup, fields);
   return findModule(nextSetup, nextSetup.activeKeys[0]);
 }
