@@ -9,14 +9,12 @@
  * @property {string} updatedAt
  */
 
+const SELECT_DRAFTS = `
+  SELECT date, template_version_id AS templateVersionId, inputs, note, updated_at AS updatedAt
+  FROM entry_drafts`;
+
 function toDraft(row) {
-  return {
-    date: row.date,
-    templateVersionId: row.template_version_id,
-    inputs: JSON.parse(row.inputs),
-    note: row.note,
-    updatedAt: row.updated_at,
-  };
+  return { ...row, inputs: JSON.parse(row.inputs) };
 }
 
 /**
@@ -26,7 +24,7 @@ function toDraft(row) {
  */
 export async function listDrafts(connection, { startDate, endDate }) {
   const rows = await connection.getAllAsync(
-    'SELECT * FROM entry_drafts WHERE date BETWEEN ? AND ? ORDER BY date',
+    `${SELECT_DRAFTS} WHERE date BETWEEN ? AND ? ORDER BY date`,
     [startDate, endDate],
   );
   return rows.map(toDraft);
@@ -34,7 +32,7 @@ export async function listDrafts(connection, { startDate, endDate }) {
 
 /** @returns {Promise<Draft | null>} */
 export async function getDraft(connection, date) {
-  const row = await connection.getFirstAsync('SELECT * FROM entry_drafts WHERE date = ?', [date]);
+  const row = await connection.getFirstAsync(`${SELECT_DRAFTS} WHERE date = ?`, [date]);
   return row && toDraft(row);
 }
 

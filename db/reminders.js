@@ -6,14 +6,18 @@
  * @property {boolean} isEnabled
  */
 
-/** Lists in order of creation, so that editing a time moves no card. @returns {Promise<Reminder[]>} */
+/**
+ * Lists in order of creation, so that editing a time moves no card.
+ * @returns {Promise<Reminder[]>}
+ */
 export async function listReminders(connection) {
-  const rows = await connection.getAllAsync('SELECT * FROM reminders ORDER BY rowid');
+  const rows = await connection.getAllAsync(
+    'SELECT id, time, weekdays, is_enabled AS isEnabled FROM reminders ORDER BY rowid',
+  );
   return rows.map((row) => ({
-    id: row.id,
-    time: row.time,
+    ...row,
     weekdays: JSON.parse(row.weekdays),
-    isEnabled: row.is_enabled === 1,
+    isEnabled: row.isEnabled === 1,
   }));
 }
 
