@@ -3,7 +3,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+
 import { format, resolveConfig } from 'prettier';
+
 import labels from '../assets/i18n/en/catalog.json';
 import { LAB_ANALYTES, LAB_UNITS } from '../constants/labCatalog';
 import { MODULE_CATALOG } from '../constants/moduleCatalog';
@@ -23,7 +25,7 @@ function getLabel(group, key) {
   return label;
 }
 
-function describeModule(item) {
+function formatDescription(item) {
   const scopeNote =
     item.scope === 'daily' ? 'In entry_values.csv.' : 'In finding_values.csv, for episodes.';
   if (item.isEpisodeTally) return `${scopeNote} Counts episodes that are not in findings.csv.`;
@@ -42,7 +44,7 @@ function buildModuleRows([key, item]) {
     min: item.min,
     max: item.max,
     ...UPLOAD_FORMATS[item.fieldType],
-    description: describeModule(item),
+    description: formatDescription(item),
   };
   const optionRows = (item.optionCodes ?? []).map((code) => ({
     kind: 'option',
@@ -84,7 +86,7 @@ async function generateCodebook() {
   if (!options.check) {
     await writeFile(OUTPUT_PATH, expectedText);
   } else if ((await readFile(OUTPUT_PATH, 'utf8')) !== expectedText) {
-    console.error(`${OUTPUT_PATH} is stale: run \`npx jiti scripts/generate-codebook.js\`.`);
+    console.error(`${OUTPUT_PATH} is stale: run \`npm run generate\`.`);
     process.exitCode = 1;
   }
 }
