@@ -1,23 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { loadDoseEditor } from '../../actions/medicines/loadMedicines';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { NoMedicines } from '../../components/medicines/NoMedicines';
-import { getDose, listLatestDoses } from '../../db/doses';
-import { getFinding } from '../../db/findings';
-import { listMedicines } from '../../db/medicines';
 import { useQuery } from '../../hooks/useQuery';
 import { DoseEditor } from './DoseEditor';
-
-async function loadDoseEditor(connection, { doseId = null, findingId = null }) {
-  return {
-    dose: await getDose(connection, doseId),
-    episode: await getFinding(connection, findingId),
-    medicines: await listMedicines(connection),
-    latestDoses: await listLatestDoses(connection),
-  };
-}
 
 /** Route parameters: doseId to edit a dose, or findingId to record one on an episode. */
 export function DoseEditorScreen({ navigation, route }) {

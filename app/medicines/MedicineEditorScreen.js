@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { loadMedicine } from '../../actions/medicines/loadMedicines';
 import { saveMedicine } from '../../actions/medicines/saveMedicine';
 import { Footer } from '../../components/layout/Footer';
 import { QueryContent } from '../../components/layout/QueryContent';
@@ -14,8 +15,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
-import { countDoses } from '../../db/doses';
-import { deleteMedicine, listMedicines } from '../../db/medicines';
+import { deleteMedicine } from '../../db/medicines';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useForm } from '../../hooks/useForm';
@@ -29,14 +29,6 @@ import {
   isPeriodAdded,
   parseMedicineForm,
 } from '../../lib/medicines/medicineForm';
-
-async function loadMedicine(connection, medicineId) {
-  const medicines = await listMedicines(connection);
-  return {
-    medicine: medicines.find((medicine) => medicine.id === medicineId) ?? null,
-    doseCount: await countDoses(connection, medicineId),
-  };
-}
 
 function MedicineEditor({ medicine, doseCount, initialValues }) {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { loadMedicines } from '../../actions/medicines/loadMedicines';
 import { Footer } from '../../components/layout/Footer';
 import { ListContent } from '../../components/layout/ListContent';
 import { QueryContent } from '../../components/layout/QueryContent';
@@ -16,20 +17,12 @@ import { Button } from '../../components/ui/Button';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { CARD_GAP, PAGE_PADDING } from '../../constants/theme';
-import { listDosePage, listLatestDoses } from '../../db/doses';
-import { listMedicines } from '../../db/medicines';
+import { listDosePage } from '../../db/doses';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';
 import { useRepeatDose } from '../../hooks/useRepeatDose';
 import { useToday } from '../../hooks/useToday';
 import { listRepeatDoses } from '../../lib/medicines/doseForm';
-
-async function loadMedicines(connection) {
-  return {
-    medicines: await listMedicines(connection),
-    latestDoses: await listLatestDoses(connection),
-  };
-}
 
 function MedicineOverview({ medicines, latestDoses }) {
   const { t } = useTranslation();
