@@ -50,8 +50,7 @@
 
 /**
  * @typedef {object} Lifecycle
- * @property {() => 'active' | 'inactive' | 'background'} getState
- * @property {(listener: (state: string) => void) => Unsubscribe} subscribe
+ * @property {(listener: (state: 'active' | 'inactive' | 'background') => void) => Unsubscribe} subscribe
  * @property {() => boolean} isSystemUiOpen True while a camera, picker or share sheet that the app
  *   opened is showing. Android reports 'background' during that time.
  */

@@ -19,7 +19,6 @@ export function resetSystemUiState() {
 }
 
 export const lifecycle = {
-  getState: () => AppState.currentState,
   isSystemUiOpen: () => pendingSystemUiCalls.size > 0,
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', listener);

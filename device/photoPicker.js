@@ -8,21 +8,18 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { JPEG_QUALITY, MAX_PHOTO_EDGE_PIXELS } from '../constants/photos';
 import { removeIfPresent } from './directories';
 import { showSystemUi } from './lifecycle';
 import { toPermission } from './toPermission';
-
-// Keeps the small print of a photographed A4 page legible.
-const MAXIMUM_EDGE_PIXELS = 2048;
-const JPEG_QUALITY = 0.8;
 
 /** Re-encoding drops EXIF data such as the GPS position, and converts HEIC. */
 async function encodeJpeg({ uri, width, height }) {
   const context = ImageManipulator.manipulate(uri);
   let image;
   try {
-    if (Math.max(width, height) > MAXIMUM_EDGE_PIXELS) {
-      context.resize({ [width >= height ? 'width' : 'height']: MAXIMUM_EDGE_PIXELS });
+    if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
+      context.resize({ [width >= height ? 'width' : 'height']: MAX_PHOTO_EDGE_PIXELS });
     }
     image = await context.renderAsync();
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;

@@ -1,13 +1,12 @@
+import { JPEG_QUALITY, MAX_PHOTO_EDGE_PIXELS } from '../../constants/photos';
 import { chooseFiles } from './files';
-
-const MAXIMUM_EDGE_PIXELS = 2048;
 
 async function encodeJpeg(file) {
   const bitmap = await createImageBitmap(file);
-  const scale = Math.min(1, MAXIMUM_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height));
   const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
   canvas.getContext('2d').drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-  return (await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 })).bytes();
+  return (await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })).bytes();
 }
 
 export function createBrowserPhotoPicker({ files, photoPicker }) {

@@ -4,7 +4,7 @@ import { createEmitter } from './createEmitter';
 import { SystemAlert } from './SystemAlert';
 
 // Android's Alert drops every button after the third.
-const MAXIMUM_BUTTON_COUNT = 3;
+const MAX_BUTTON_COUNT = 3;
 
 /** Render DialogHost beside the app. It shows the oldest unanswered dialog. */
 export function createFakeDialogs() {
@@ -13,8 +13,8 @@ export function createFakeDialogs() {
 
   function choose(dialog) {
     const buttonCount = dialog.buttons.length;
-    if (buttonCount > MAXIMUM_BUTTON_COUNT) {
-      throw new Error(`buttons holds at most ${MAXIMUM_BUTTON_COUNT} items, not ${buttonCount}`);
+    if (buttonCount > MAX_BUTTON_COUNT) {
+      throw new Error(`buttons holds at most ${MAX_BUTTON_COUNT} items, not ${buttonCount}`);
     }
     return new Promise((resolve) => {
       queue.push({ dialog, resolve });

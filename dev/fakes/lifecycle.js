@@ -2,17 +2,12 @@ import { createEmitter } from './createEmitter';
 
 export function createFakeLifecycle() {
   const emitter = createEmitter();
-  let state = 'active';
   let isSystemUiOpen = false;
   return {
-    getState: () => state,
     subscribe: emitter.subscribe,
     isSystemUiOpen: () => isSystemUiOpen,
 
-    setState(nextState) {
-      state = nextState;
-      emitter.emit(state);
-    },
+    setState: emitter.emit,
     setSystemUiOpen(isOpen) {
       isSystemUiOpen = isOpen;
     },
