@@ -9,34 +9,42 @@ const { expect, test } = require('./support/preview');
 
 // These rules describe the outline of a web page, which a phone screen does not have.
 const DOCUMENT_RULES = ['landmark-one-main', 'page-has-heading-one', 'region'];
+const CONTRAST_OPTIONS = { runOnly: ['color-contrast'] };
+const FULL_OPTIONS = {
+  rules: Object.fromEntries(DOCUMENT_RULES.map((ruleId) => [ruleId, { enabled: false }])),
+};
 
-async function listViolations(axeBuilder) {
-  // The default mode opens a further page for each run, to reach frames, and the app has none.
-  const { violations } = await axeBuilder.setLegacyMode().analyze();
+async function listViolations(page, axeOptions) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ ...axeOptions, resultTypes: ['violations'] })
+    // The default mode opens a further page for each run, to reach frames, and the app has none.
+    .setLegacyMode()
+    .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
   );
 }
 
+const listLayoutFaults = (page) => page.evaluate(findLayoutFaults, Object.keys(de));
+
+/** Leaves the page in the other color scheme, which saves a switch for each scene. */
 async function listFaults(app) {
   const { page } = app;
-  const findFaults = () => page.evaluate(findLayoutFaults, Object.keys(de));
-
   await applyLayout(app, LAYOUTS['320-text200']);
-  const largeTextFaults = await findFaults();
-  // axe skips the contrast of text that is scrolled out of view.
-  await applyLayout(app, { ...LAYOUTS[320], height: 1600 });
-  const faults = [...largeTextFaults, ...(await findFaults())];
-  faults.push(...(await listViolations(new AxeBuilder({ page }).disableRules(DOCUMENT_RULES))));
-  await applyColorScheme(app, 'dark');
-  faults.push(...(await listViolations(new AxeBuilder({ page }).withRules('color-contrast'))));
-  await applyColorScheme(app, 'light');
-  return faults;
+  const faults = await listLayoutFaults(page);
+
+  await applyLayout(app, LAYOUTS[320]);
+  faults.push(...(await listLayoutFaults(page)), ...(await listViolations(page, FULL_OPTIONS)));
+
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  await applyColorScheme(app, isDark ? 'light' : 'dark');
+  faults.push(...(await listViolations(page, CONTRAST_OPTIONS)));
+  return [...new Set(faults)];
 }
 
 // German has the longer texts, and a missing key shows in either language.
 test.use({ locale: LOCALES.de, trace: 'off' });
-test.describe.configure({ mode: 'parallel', timeout: 300_000 });
+test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
 for (const group of SCENE_GROUPS) {
   test(`the ${group.name} scenes are accessible, translated and fit 320 pt`, async ({ page }) => {

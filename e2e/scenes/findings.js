@@ -31,9 +31,16 @@ const findings = {
       await app.fill('labs.result', '12');
       await app.press('common.save');
     },
+    async recovered(app) {
+      // The editor stores its draft when the app leaves the foreground.
+      await app.setLifecycleState('background');
+      await app.reload();
+      await app.waitForText('findings.editor.recovered');
+    },
     async 'camera-denied'(app) {
       await app.discardChanges();
       await app.page.evaluate(() => window.okapiServices.photoPicker.setPermission('denied'));
+      await app.openTab('Findings');
       await app.select('findings.types.visit');
       await app.press('findings.add');
     },

@@ -26,6 +26,13 @@ const modules = {
       await app.discardChanges();
       await app.press('settings.episodeQuestions');
     },
+    async 'starter-set-dialog'(app) {
+      await app.openSetting('settings.modules');
+      await app.press('catalog.conditions.familial_mediterranean_fever');
+      await app.select('catalog.conditions.dravet_syndrome');
+      await app.press('common.save');
+      await app.waitForText('setup.condition.offer.title');
+    },
   },
 };
 

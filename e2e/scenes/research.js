@@ -33,6 +33,18 @@ const research = {
     },
     shared: (app) => app.press('research.shared.link'),
     'shared-raw': (app) => app.select('research.shared.raw'),
+    async 'key-missing'(app) {
+      await app.page.evaluate(() => localStorage.clear());
+      await app.reload();
+      await app.openSetting('settings.research');
+      await app.waitForText('research.status.needsConsent.title');
+    },
+    async 'shared-empty'(app) {
+      await app.press('research.status.needsConsent.action');
+      await app.check('research.consent.agreement');
+      await app.press('research.consent.accept');
+      await app.press('research.shared.link');
+    },
     async 'withdraw-dialog'(app) {
       await app.press('common.back');
       await app.press('research.withdrawal.action');

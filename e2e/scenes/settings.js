@@ -1,6 +1,3 @@
-const setLifecycleState = (app, state) =>
-  app.page.evaluate((nextState) => window.okapiServices.lifecycle.setState(nextState), state);
-
 async function addReminder(app, time) {
   await app.press('reminders.add');
   await app.pickDateTime(time);
@@ -28,12 +25,18 @@ const settings = {
     },
     async 'reminders-denied'(app) {
       await app.page.evaluate(() => window.okapiServices.notifier.setPermission('denied'));
-      await setLifecycleState(app, 'background');
-      await setLifecycleState(app, 'active');
+      await app.setLifecycleState('background');
+      await app.setLifecycleState('active');
       await app.waitForText('reminders.denied.title');
     },
-    async lock(app) {
+    async 'no-passcode-dialog'(app) {
       await app.openTab('Settings');
+      await app.page.evaluate(() => window.okapiServices.authenticator.setAvailable(false));
+      await app.toggle('lock.row.label');
+    },
+    async lock(app) {
+      await app.press('common.ok');
+      await app.page.evaluate(() => window.okapiServices.authenticator.setAvailable(true));
       await app.toggle('lock.row.label');
       await app.click('button', 'Recognised');
       await app.reload();

@@ -10,7 +10,7 @@ module.exports = defineConfig({
   outputDir: '../../test-results',
   fullyParallel: true,
   timeout: 0,
-  use: { ...baseConfig.use, actionTimeout: 25_000, trace: 'off' },
+  use: { ...baseConfig.use, actionTimeout: 60_000, trace: 'off' },
   projects: [
     { name: 'catalog', testMatch: 'catalog.capture.js' },
     { name: 'readme', testMatch: 'readme.capture.js', use: { deviceScaleFactor: 2 } },

@@ -84,6 +84,8 @@ function createDriver(page, language) {
         Object.assign(window.okapiServices.databaseFaults, values);
       }, faults);
     },
+    setLifecycleState: (state) =>
+      page.evaluate((nextState) => window.okapiServices.lifecycle.setState(nextState), state),
     async reload() {
       await waitUntilIdle(page);
       await page.reload();

@@ -27,7 +27,8 @@ function findLayoutFaults(sectionNames) {
   function isSmallTarget(element) {
     if (!['button', 'checkbox', 'radio', 'tab'].includes(element.role)) return false;
     const { width, height } = element.getBoundingClientRect();
-    const sharesRow = element.parentElement.childElementCount >= MIN_SHARED_ROW_LENGTH;
+    const row = element.parentElement.closest(':has(> :nth-child(2))');
+    const sharesRow = row.childElementCount >= MIN_SHARED_ROW_LENGTH;
     return Math.round(sharesRow ? height : Math.min(width, height)) < MIN_TARGET_SIZE;
   }
 
