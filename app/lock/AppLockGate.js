@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LockOverlay } from '../../components/lock/LockOverlay';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { DialogGuard } from './DialogGuard';
 import { LockScreen } from './LockScreen';
 import { useLockState } from './useLockState';
 
@@ -29,7 +30,7 @@ export function AppLockGate({ children }) {
   return (
     <>
       <View aria-hidden={isHidden} collapsable={false} style={styles.content}>
-        {children}
+        <DialogGuard isLocked={isLocked}>{children}</DialogGuard>
       </View>
       {isHidden && <LockOverlay>{isLocked && <LockScreen onUnlock={unlock} />}</LockOverlay>}
     </>

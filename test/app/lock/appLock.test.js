@@ -3,7 +3,9 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { updateSettings } from '../../../db/settings';
 import { pressButton, pressControl } from '../../support/controls';
 import { createDiary } from '../../support/diary';
+import { readSavedValues } from '../../support/entries';
 import { flushPromises, renderApp, restartApp, setAppState } from '../../support/renderApp';
+import { pressDialogButton } from '../../support/systemUi';
 
 const queryLockScreen = () => screen.queryByText('Okapi is locked');
 const queryDiary = () => screen.queryByRole('tab', { name: 'Diary' });
@@ -153,4 +155,19 @@ test('the open screen and its typed text survive a lock', async () => {
   await pressButton('Unlock');
 
   expect(await screen.findByDisplayValue('71,')).toBeOnTheScreen();
+});
+
+test('a dialog that was left open cannot delete anything while the app is locked', async () => {
+  const services = await launchApp();
+  await pressButton('New entry');
+  await userEvent.paste(await screen.findByLabelText(/^Weight/), '71');
+  await pressButton('Save');
+  await pressButton('New entry');
+  await pressButton('Delete entry');
+
+  await leaveApp(services, 5);
+  await pressDialogButton('Delete');
+  await flushPromises();
+
+  expect(await readSavedValues(services)).toEqual({ '2027-01-14': { weight_kg: 71 } });
 });
