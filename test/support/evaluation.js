@@ -1,7 +1,5 @@
 // Builds the inputs of the evaluation and the report without a database. A module's ID is its key.
 
-import { createTranslator } from '../../i18n';
-import { createFormatter } from '../../lib/createFormatter';
 import { addDays } from '../../lib/dates';
 import { addDoses } from '../../lib/episodes/episodeRules';
 import { evaluateRecords } from '../../lib/evaluation/evaluateRecords';
@@ -9,15 +7,10 @@ import { addPreviousLabValues } from '../../lib/evaluation/listLabSeries';
 import { createFinding } from '../../lib/findings/createFinding';
 import { createCatalogModule, createCustomModule } from '../../lib/modules/definitions';
 import { buildReportHtml } from '../../lib/report/buildReportHtml';
+import { createLocalization } from './localization';
 
 const CURRENT_TIMESTAMP = '2027-01-14T10:00:00+01:00';
 const LAST_WEEK = { startDate: '2027-01-08', endDate: '2027-01-14' };
-
-export function createLocalization(language = 'en') {
-  const t = createTranslator(language);
-  const formatter = createFormatter({ language, regionCode: 'GB', uses24HourClock: true }, t);
-  return { t, formatter };
-}
 
 /** items are catalog keys, or definitions that become the modules custom_1, custom_2 and so on. */
 export function createModules(...items) {

@@ -6,8 +6,9 @@ import { listMedicines, upsertMedicine } from '../../../db/medicines';
 import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
 import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';
-import { createLocalization, getReportText } from '../../support/evaluation';
+import { getReportText } from '../../support/evaluation';
 import { createLabValue, storeFinding, storeFindings } from '../../support/findings';
+import { createLocalization } from '../../support/localization';
 
 const RANGE = { startDate: '2027-01-08', endDate: '2027-01-14' };
 
