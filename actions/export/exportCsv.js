@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { MAX_DATE, MIN_DATE } from '../../constants/dates';
 import { listDoses } from '../../db/doses';
 import { listEntries } from '../../db/entries';
@@ -29,25 +31,37 @@ async function loadDiary(connection) {
 
 /**
  * Builds the CSV text of every table from one snapshot of the diary.
+ * @param {(fraction: number) => Promise<void>} [onProgress] Awaited between batches of rows.
  * @returns {Promise<{tableName: string, rowCount: number, text: string}[]>}
  */
-export async function buildCsvFiles({ database }, { t, formatter }) {
+export async function buildCsvFiles({ database }, { t, formatter }, onProgress) {
   const diary = await database.read(loadDiary);
   const modules = diary.modules.map((module) => describeModule(module, t));
-  return Object.entries(TABLE_BUILDERS).map(([tableName, buildTable]) => {
-    const table = buildTable({ ...diary, modules, t, formatter });
-    return { tableName, rowCount: table.length - 1, text: serializeCsv(table) };
-  });
+  const tables = Object.entries(TABLE_BUILDERS).map(([tableName, buildTable]) => ({
+    tableName,
+    ...buildTable({ ...diary, modules, t, formatter }),
+  }));
+  const totalRowCount = sum(tables, (table) => table.records.length);
+
+  const csvFiles = [];
+  for (const table of tables) {
+    const earlierRowCount = sum(csvFiles, (csvFile) => csvFile.rowCount);
+    const text = await serializeCsv(table, (rowCount) =>
+      onProgress?.((earlierRowCount + rowCount) / totalRowCount),
+    );
+    csvFiles.push({ tableName: table.tableName, rowCount: table.records.length, text });
+  }
+  return csvFiles;
 }
 
 /**
  * Writes one CSV file per table, then stores the time of the export.
  * @returns {Promise<{tableName: string, rowCount: number, uri: string}[]>} Entries first.
  */
-export async function exportCsv(services, localization) {
+export async function exportCsv(services, localization, onProgress) {
   const { database, files, clock } = services;
   const exportedFiles = [];
-  for (const { text, ...csvFile } of await buildCsvFiles(services, localization)) {
+  for (const { text, ...csvFile } of await buildCsvFiles(services, localization, onProgress)) {
     const fileName = `okapi-${csvFile.tableName}-${getToday(clock)}.csv`;
     exportedFiles.push({ ...csvFile, uri: await files.writeText('exports', fileName, text) });
   }

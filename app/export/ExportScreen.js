@@ -10,11 +10,13 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
+import { ProgressBar } from '../../components/ui/ProgressBar';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useAction } from '../../hooks/useAction';
+import { useProgressState } from '../../hooks/useProgressState';
 
 export function ExportScreen() {
   const { t } = useTranslation();
@@ -22,6 +24,7 @@ export function ExportScreen() {
   const formatter = useFormatter();
   const { lastExportAt } = useSettings();
   const [exportedFiles, setExportedFiles] = useState([]);
+  const [fraction, showFraction] = useProgressState();
 
   const [shareFile] = useAction(
     ({ uri, tableName }) =>
@@ -34,7 +37,10 @@ export function ExportScreen() {
 
   const [exportAll, isExporting] = useAction(async () => {
     setExportedFiles([]);
-    const newFiles = await exportCsv(services, { t, formatter });
+    showFraction(0);
+    const newFiles = await exportCsv(services, { t, formatter }, showFraction).finally(() => {
+      showFraction(null);
+    });
     setExportedFiles(newFiles);
     await shareFile(newFiles[0]);
   }, 'export.failed');
@@ -60,6 +66,7 @@ export function ExportScreen() {
         <Banner icon="image-off-outline" color="secondaryText" message={t('export.photoNotice')} />
       </ScrollContent>
       <Footer>
+        {fraction !== null && <ProgressBar label={t('export.progress')} fraction={fraction} />}
         <Button label={t('export.action')} isPending={isExporting} onPress={exportAll} />
       </Footer>
     </Screen>

@@ -6,10 +6,23 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // papaparse's default pattern does not match a formula that contains a newline.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
+const ROWS_PER_BATCH = 250;
+
+/** Text that a spreadsheet would evaluate gets a leading apostrophe; a number stays as it is. */
+function serializeRows(rows) {
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
 /**
- * Text that a spreadsheet would evaluate gets a leading apostrophe; a number stays as it is.
- * @param {unknown[][]} table The header row, then the data rows.
+ * @param {import('./buildTables').Table} table
+ * @param {(serializedRowCount: number) => Promise<void>} [onBatch] Awaited between two batches.
+ * @returns {Promise<string>}
  */
-export function serializeCsv(table) {
-  return `${BYTE_ORDER_MARK}${Papa.unparse(table, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+export async function serializeCsv({ header, records, toRow }, onBatch) {
+  const parts = [BYTE_ORDER_MARK, serializeRows([header])];
+  for (let index = 0; index < records.length; index += ROWS_PER_BATCH) {
+    if (index > 0) await onBatch?.(index);
+    parts.push(serializeRows(records.slice(index, index + ROWS_PER_BATCH).map(toRow)));
+  }
+  return parts.join('');
 }

@@ -3,38 +3,54 @@ import Papa from 'papaparse';
 
 import { serializeCsv } from '../../../lib/export/serializeCsv';
 
-function roundTripCell(cell) {
-  const text = serializeCsv([
-    ['date', 'cell'],
-    ['2027-01-14', cell],
-  ]);
+const createTable = (header, records) => ({ header, records, toRow: (row) => row });
+
+async function roundTripCell(cell) {
+  const text = await serializeCsv(createTable(['date', 'cell'], [['2027-01-14', cell]]));
   return Papa.parse(text, { delimiter: ',', newline: '\r\n' }).data[1][1];
 }
 
-test('the file starts with a byte order mark and the header', () => {
-  expect(serializeCsv([['date', 'note']])).toBe('\uFEFFdate,note\r\n');
+test('the file starts with a byte order mark and the header', async () => {
+  expect(await serializeCsv(createTable(['date', 'note'], []))).toBe('\uFEFFdate,note\r\n');
 });
 
-test('quotes, umlauts, a newline and markup are identical after parsing', () => {
-  expect(roundTripCell('Übel, "stark"\n<5 min')).toBe('Übel, "stark"\n<5 min');
+test('quotes, umlauts, a newline and markup are identical after parsing', async () => {
+  expect(await roundTripCell('Übel, "stark"\n<5 min')).toBe('Übel, "stark"\n<5 min');
 });
 
 test.each(['=1+1', '+49 30', '-tired', '@home', '=1+1\nsecond line'])(
   '%j gets an apostrophe, so that a spreadsheet keeps it as text',
-  (text) => {
-    expect(roundTripCell(text)).toBe(`'${text}`);
+  async (text) => {
+    expect(await roundTripCell(text)).toBe(`'${text}`);
   },
 );
 
-test('a negative number stays a number', () => {
-  expect(roundTripCell(-1.5)).toBe('-1.5');
+test('a negative number stays a number', async () => {
+  expect(await roundTripCell(-1.5)).toBe('-1.5');
 });
 
-test('any text that is not a formula is identical after parsing', () => {
+test('any text that is not a formula is identical after parsing', async () => {
   const texts = fc.string({ unit: fc.constantFrom(...'a ä,;"\'\r\n\t=😀') });
-  fc.assert(
-    fc.property(texts, (text) => {
-      expect(roundTripCell(`x${text}`)).toBe(`x${text}`);
+  await fc.assert(
+    fc.asyncProperty(texts, async (text) => {
+      expect(await roundTripCell(`x${text}`)).toBe(`x${text}`);
     }),
   );
+});
+
+describe('a table of several batches', () => {
+  const numbers = Array.from({ length: 501 }, (_, index) => index);
+  const table = { header: ['number'], records: numbers, toRow: (number) => [number] };
+
+  test('has each row once, on its own line', async () => {
+    expect(await serializeCsv(table)).toBe(`\uFEFFnumber\r\n${numbers.join('\r\n')}\r\n`);
+  });
+
+  test('reports the serialized row count between batches', async () => {
+    const onBatch = jest.fn();
+
+    await serializeCsv(table, onBatch);
+
+    expect(onBatch.mock.calls).toEqual([[250], [500]]);
+  });
 });
