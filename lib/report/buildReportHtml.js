@@ -36,10 +36,9 @@ export function* buildReportHtml(input, localization) {
   const { page, overflow } = renderSummaryPage({ ...input, evaluation, hasSection }, localization);
   const statistics = hasSection('statistics') && renderStatistics(evaluation, localization);
   yield;
-  const charts = hasSection('charts') && renderCharts(evaluation, localization);
-  yield;
+  const charts = hasSection('charts') && (yield* renderCharts(evaluation, localization));
   const findings = yield* renderFindings(evaluation, localization);
-  const notes = renderNotes(evaluation, localization);
+  const notes = yield* renderNotes(evaluation, localization);
   const details = [overflow, statistics, charts, findings, notes].flat().filter(Boolean);
 
   return String(

@@ -8,6 +8,7 @@ import {
 } from '../evaluation/formatFigures';
 import { html } from './html';
 import { CONTENT_WIDTH } from './layout';
+import { mapInBatches } from './mapInBatches';
 import { renderChart, renderLegend } from './renderChart';
 import { formatModuleTitle } from './summaryTables';
 import { renderSection } from './table';
@@ -55,16 +56,21 @@ function createLabFigure(series, evaluation, localization) {
   };
 }
 
-export function renderCharts(evaluation, localization) {
+/** Yields after each chart, and returns the markup. */
+export function* renderCharts(evaluation, localization) {
   const { t } = localization;
-  const moduleFigures = [
+  const summaries = [
     ...evaluation.moduleSummaries.filter(({ kind }) => kind === 'numeric' || kind === 'time'),
     ...evaluation.detailSummaries.filter(({ kind }) => kind === 'time'),
-  ].map((summary) => createModuleFigure(summary, evaluation, localization));
+  ];
+  const moduleFigures = yield* mapInBatches(summaries, 1, (summary) =>
+    createModuleFigure(summary, evaluation, localization),
+  );
   // A single value is no trend, and the table on page 1 has it.
-  const labFigures = evaluation.labSeries
-    .filter(({ points }) => points.length > 1)
-    .map((series) => createLabFigure(series, evaluation, localization));
+  const trends = evaluation.labSeries.filter(({ points }) => points.length > 1);
+  const labFigures = yield* mapInBatches(trends, 1, (series) =>
+    createLabFigure(series, evaluation, localization),
+  );
   return [
     renderFigures(t('report.charts'), moduleFigures, t),
     renderFigures(t('report.labTrends'), labFigures, t),

@@ -9,10 +9,9 @@ import { formatDose } from '../medicines/formatDosage';
 import { countSecondsBetween, getDatePart, getTimePart } from '../timestamps';
 import { formatValue } from '../values/formatValue';
 import { html } from './html';
-import { renderTable } from './table';
+import { renderLongTable, renderTable } from './table';
 
 const MAX_FINDINGS_IN_FULL = 60;
-const ROWS_PER_BATCH = 200;
 
 function joinMarkup(parts, separator) {
   return parts.map((part, index) => (index === 0 ? part : [separator, part]));
@@ -104,10 +103,9 @@ export function* renderFindings({ findings, detailSummaries }, localization) {
     const rows = findings.map((finding) => createFullRow(finding, detailModules, localization));
     return renderTable({ title, columnWidths: [145, 505], rows });
   }
-  const rows = [];
-  for (const group of groups(findings, (finding) => getDatePart(finding.startAt))) {
-    rows.push(createCompactRow(group, localization));
-    if (rows.length % ROWS_PER_BATCH === 0) yield;
-  }
-  return renderTable({ title, caption: t('report.compactCaption'), columnWidths: [80, 570], rows });
+  return yield* renderLongTable(
+    { title, caption: t('report.compactCaption'), columnWidths: [80, 570] },
+    groups(findings, (finding) => getDatePart(finding.startAt)),
+    (group) => createCompactRow(group, localization),
+  );
 }

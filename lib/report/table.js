@@ -8,6 +8,9 @@ import {
   LINE_HEIGHT,
   ROW_SPACING,
 } from './layout';
+import { mapInBatches } from './mapInBatches';
+
+const ROWS_PER_BATCH = 200;
 
 /**
  * A cell is text, text with a CSS class, or markup. Markup on page 1 states its height.
@@ -46,13 +49,25 @@ export function renderSection(title, blocks, introduction = null) {
   </section>`;
 }
 
+function renderCaption(caption) {
+  return caption && html`<p class="small">${caption}</p>`;
+}
+
 /** @param {Table} table */
 export function renderTable({ title, caption, columnWidths, columnTitles, rows }, footer = null) {
   const blocks = rows.map((cells) => renderRow(cells, columnWidths));
   return renderSection(title, footer ? [...blocks, footer] : blocks, [
-    caption && html`<p class="small">${caption}</p>`,
+    renderCaption(caption),
     columnTitles && renderRow(columnTitles, columnWidths, 'columns'),
   ]);
+}
+
+/** Renders the row createCells(item) for each of items, and yields between batches of rows. */
+export function* renderLongTable({ title, caption, columnWidths }, items, createCells) {
+  const blocks = yield* mapInBatches(items, ROWS_PER_BATCH, (item) =>
+    renderRow(createCells(item), columnWidths),
+  );
+  return renderSection(title, blocks, renderCaption(caption));
 }
 
 export function estimateRowHeight(cells, columnWidths) {
