@@ -1,15 +1,16 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { z } from 'zod';
+// Metro does not tree-shake, and the main entry point brings some 60 locales.
+import { z } from 'zod/v3';
 
 import { MAX_RECORD_BYTES } from '../../constants/backup';
 import { BackupError } from './BackupError';
 
 const PLAIN_FILE_NAME = /^\w[\w-]{0,127}(\.\w{1,8})?$/;
 
-const countSchema = z.int().nonnegative();
+const countSchema = z.number().int().safe().nonnegative();
 
 const manifestSchema = z.object({
-  createdAt: z.iso.datetime({ offset: true }),
+  createdAt: z.string().datetime({ offset: true }),
   appVersion: z.string(),
   participantId: z.string().min(1).max(200).nullable(),
   summary: z.object({
@@ -17,8 +18,8 @@ const manifestSchema = z.object({
     findingCount: countSchema,
     medicineCount: countSchema,
     photoCount: countSchema,
-    firstEntryDate: z.iso.date().nullable(),
-    lastEntryDate: z.iso.date().nullable(),
+    firstEntryDate: z.string().date().nullable(),
+    lastEntryDate: z.string().date().nullable(),
   }),
 });
 
