@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +11,12 @@ import { CARD_GAP } from '../../constants/theme';
 import { searchRecords } from '../../db/search';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 
-export function SearchResults({ searchText, terms, scope, onSearchAll }) {
+export const SearchResults = memo(function SearchResults({
+  searchText,
+  terms,
+  scope,
+  onSelectScope,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = usePagedQuery(searchRecords, { terms, scope });
@@ -51,12 +56,12 @@ export function SearchResults({ searchText, terms, scope, onSearchAll }) {
           title={t('search.noMatch.title')}
           message={t('search.noMatch.message', { query: searchText.trim() })}
           actionLabel={scope === 'all' ? null : t('search.noMatch.widen')}
-          onAction={onSearchAll}
+          onAction={() => onSelectScope('all')}
         />
       )}
     </QueryContent>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: CARD_GAP },

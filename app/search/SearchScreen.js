@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -18,7 +18,9 @@ export function SearchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedScope, setSelectedScope] = useState(route.params?.scope ?? 'all');
-  const terms = useMemo(() => parseSearchTerms(searchText), [searchText]);
+  // The field shows a keystroke before the results render again.
+  const deferredText = useDeferredValue(searchText);
+  const terms = useMemo(() => parseSearchTerms(deferredText), [deferredText]);
   return (
     <Screen>
       <SearchHeader
@@ -48,9 +50,9 @@ export function SearchScreen({ navigation, route }) {
         ) : (
           <SearchResults
             terms={terms}
-            searchText={searchText}
+            searchText={deferredText}
             scope={selectedScope}
-            onSearchAll={() => setSelectedScope('all')}
+            onSelectScope={setSelectedScope}
           />
         )}
       </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -15,15 +15,22 @@ import { RemovalButtons } from './RemovalButtons';
 import { SaveFooter } from './SaveFooter';
 import { useEntryFormStore } from './useEntryFormStore';
 
+// Enough fields to fill a screen. The others render after the first paint, interruptibly.
+const FIRST_PAINT_FIELD_COUNT = 6;
+
 export function EntryForm({ record, isToday, hasDraftFailure, onDraftWrite, onClose }) {
   const { t } = useTranslation();
   const store = useEntryFormStore(record, onDraftWrite);
   const modules = useStore(store, (state) => state.modules);
+  const isComplete = useDeferredValue(true, modules.length <= FIRST_PAINT_FIELD_COUNT);
+  const renderedModules = isComplete ? modules : modules.slice(0, FIRST_PAINT_FIELD_COUNT);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const fieldOffsetsRef = useRef(new Map());
 
   function scrollToField(moduleId) {
+    // A field has no offset before its first layout.
+    if (!fieldOffsetsRef.current.has(moduleId)) return;
     const y = fieldOffsetsRef.current.get(moduleId) - CARD_GAP;
     scrollViewRef.current.scrollTo({ y, animated: !isMotionReduced });
   }
@@ -42,7 +49,7 @@ export function EntryForm({ record, isToday, hasDraftFailure, onDraftWrite, onCl
           isToday={isToday}
           hasDraftFailure={hasDraftFailure}
         />
-        {modules.map((module) => (
+        {renderedModules.map((module) => (
           <View
             key={module.id}
             onLayout={(event) => fieldOffsetsRef.current.set(module.id, event.nativeEvent.layout.y)}
@@ -57,9 +64,13 @@ export function EntryForm({ record, isToday, hasDraftFailure, onDraftWrite, onCl
             />
           </View>
         ))}
-        <NewModulesOffer store={store} currentTemplate={record.currentTemplate} />
-        <EntryNote store={store} isToday={isToday} />
-        <RemovalButtons store={store} record={record} onClose={onClose} />
+        {isComplete && (
+          <>
+            <NewModulesOffer store={store} currentTemplate={record.currentTemplate} />
+            <EntryNote store={store} isToday={isToday} />
+            <RemovalButtons store={store} record={record} onClose={onClose} />
+          </>
+        )}
       </ScrollContent>
       <SaveFooter store={store} record={record} onInvalidField={scrollToField} onClose={onClose} />
     </>
