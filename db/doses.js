@@ -36,10 +36,6 @@ export function listDosePage(connection, { after, limit }) {
   );
 }
 
-export function listEpisodeDoses(connection, findingId) {
-  return listDosesOfEpisodes(connection, [findingId]);
-}
-
 /** Lists the doses of several episodes, oldest first. */
 export function listDosesOfEpisodes(connection, findingIds) {
   return connection.getAllAsync(

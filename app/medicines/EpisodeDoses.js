@@ -5,14 +5,14 @@ import { DoseRow } from '../../components/medicines/DoseRow';
 import { Button } from '../../components/ui/Button';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { listEpisodeDoses } from '../../db/doses';
+import { listDosesOfEpisodes } from '../../db/doses';
 import { useQuery } from '../../hooks/useQuery';
 
 /** The doses recorded on a saved episode. */
 export function EpisodeDoses({ findingId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: doses = [], error, reload } = useQuery(listEpisodeDoses, findingId);
+  const { data: doses = [], error, reload } = useQuery(listDosesOfEpisodes, [findingId]);
   const openDose = (dose) => navigation.navigate('DoseEditor', { doseId: dose.id });
 
   return (

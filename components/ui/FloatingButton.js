@@ -12,7 +12,6 @@ export function FloatingButton({ icon, label, isExtended = false, onPress }) {
   return (
     <Touchable
       aria-label={label}
-
       onPress={onPress}
       style={[styles.button, isExtended && styles.extended, { backgroundColor: colors.primary }]}
     >

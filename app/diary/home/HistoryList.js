@@ -21,7 +21,6 @@ function HistoryPlaceholder({ query }) {
 /** The paged days, grouped by month. children scroll above them. */
 export function HistoryList({ query, modules, today, onOpenDate, children }) {
   const { t } = useTranslation();
-
   const days = query.data ?? [];
   const describedModules = useMemo(
     () => modules.map((module) => describeModule(module, t)),
