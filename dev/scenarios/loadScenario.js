@@ -1,7 +1,13 @@
 import { loadDemoScenario } from './loadDemoScenario';
 import { loadGeneratedScenario } from './loadGeneratedScenario';
 
-export const GENERATED_DAY_COUNTS = { month: 30, quarter: 90, halfYear: 183, year: 365, large: 3653 };
+export const GENERATED_DAY_COUNTS = {
+  month: 30,
+  quarter: 90,
+  halfYear: 183,
+  year: 365,
+  large: 3653,
+};
 
 /** Fills an empty diary. name is 'demo' or a key of GENERATED_DAY_COUNTS. */
 export function loadScenario(services, name, seed = 1) {

@@ -9,7 +9,9 @@ function parseChannels(hexColor) {
 function blendTint(hexColor, hexBackground) {
   const alpha = parseInt(TINT_ALPHA, 16) / 255;
   const background = parseChannels(hexBackground);
-  return parseChannels(hexColor).map((value, index) => value * alpha + background[index] * (1 - alpha));
+  return parseChannels(hexColor).map(
+    (value, index) => value * alpha + background[index] * (1 - alpha),
+  );
 }
 
 // https://www.w3.org/TR/WCAG22/#dfn-relative-luminance

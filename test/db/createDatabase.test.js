@@ -56,7 +56,9 @@ test('a read waits for the write before it', async () => {
 test('foreign keys are enforced inside a transaction', async () => {
   const database = await createNumberDatabase();
 
-  const result = database.write((connection) => connection.runAsync('INSERT INTO links VALUES (7)'));
+  const result = database.write((connection) =>
+    connection.runAsync('INSERT INTO links VALUES (7)'),
+  );
 
   await expect(result).rejects.toThrow('FOREIGN KEY');
 });

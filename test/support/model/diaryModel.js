@@ -84,7 +84,7 @@ export function createAnswer({ fieldType, options }, seed) {
 }
 
 /** A saved number stays valid when the range becomes narrower. */
-export function omitInvalidValues(model, values, savedValues = {}) {
+function omitInvalidValues(model, values, savedValues = {}) {
   return Object.fromEntries(
     Object.entries(values).filter(([key, value]) => {
       const { fieldType, min, max } = findModelModule(model, key);
