@@ -36,24 +36,29 @@ async function composeRow(browser, screenshots) {
 
 test('screens.png', async ({ page, browser }) => {
   const app = await launchApp(page, 'en', { scenario: 'demo' });
-  const screenshots = [];
-  async function captureScreen() {
-    await app.waitUntilIdle();
-    screenshots.push(await page.screenshot());
-  }
+  const captureScreen = () => app.waitUntilIdle().then(() => page.screenshot());
 
-  await captureScreen();
-  await app.press('diary.home.newEntry');
-  await app.press('diary.editor.yesterday.repeat');
-  await app.click('radio', 'Pain 6');
-  await app.click('radio', 'Fatigue 4');
-  await app.select('common.yes');
-  await captureScreen();
+  const home = await captureScreen();
   await app.openTab('Findings');
-  await captureScreen();
-  await app.openTab('Evaluation');
-  await captureScreen();
+  const findings = await captureScreen();
 
+  await app.openTab('Evaluation');
+  await page.getByRole('heading', { name: 'Pain', exact: true }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '20px';
+    heading.scrollIntoView();
+  });
+  const evaluation = await captureScreen();
+
+  // The editor comes last, since its draft would show in the other screens.
+  await app.openTab('Diary');
+  await app.press('diary.home.newEntry');
+  await app.click('radio', 'Pain 6');
+  await page.getByLabel('Sleep, hours').fill('7');
+  await page.getByLabel('Sleep, minutes').fill('30');
+  await app.select('common.yes');
+  const editor = await captureScreen();
+
+  const screenshots = [home, editor, findings, evaluation];
   writeOptimizedImage('screens.png', await composeRow(browser, screenshots));
 });
 
