@@ -148,7 +148,7 @@ test('a draft that was never saved is mentioned', async () => {
 
   await openEvaluationTab(services);
 
-  expect(await screen.findByText('1 draft was never saved and is not counted.')).toBeOnTheScreen();
+  expect(await screen.findByText('1 draft is not counted until you save it.')).toBeOnTheScreen();
 });
 
 test('the preceding period is shown with its recorded days', async () => {
