@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/controls';
-import { pressRadio, renderEditor } from '../support/diaryScreens';
+import { pressButton, pressRadio } from '../support/controls';
+import { renderEditor } from '../support/diaryScreens';
 
 test('saving pain 6 lists today as done with a streak of 1', async () => {
   await renderEditor();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/controls';
+import { pressButton, pressRadio } from '../../support/controls';
 import { createDiary } from '../../support/diary';
-import { pressRadio, renderHome } from '../../support/diaryScreens';
+import { renderHome } from '../../support/diaryScreens';
 import { restartApp } from '../../support/renderApp';
 
 const entries = {

@@ -1,6 +1,6 @@
 import { FieldCard } from '../../../components/form/FieldCard';
-import { enterText } from '../../support/controls';
-import { pressRadio, renderEditor } from '../../support/diaryScreens';
+import { enterText, pressRadio } from '../../support/controls';
+import { renderEditor } from '../../support/diaryScreens';
 
 // Every field renders one FieldCard, so the calls of the real component count the field renders.
 jest.mock('../../../components/form/FieldCard', () => ({
