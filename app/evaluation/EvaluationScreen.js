@@ -8,8 +8,8 @@ import { RangeSelector } from '../../components/evaluation/RangeSelector';
 import { HeaderButton } from '../../components/layout/HeaderButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { ExclusionNotice } from '../../components/report/ExclusionNotice';
 import { ExportButton } from '../../components/report/ExportButton';
+import { ReportOptionsNotice } from '../../components/report/ReportOptionsNotice';
 import { useFormatter } from '../../context/FormatterContext';
 import { getLastVisitDate } from '../../db/findings';
 import { useQuery } from '../../hooks/useQuery';
@@ -70,7 +70,7 @@ export function EvaluationScreen({ navigation }) {
                 onChange={(nextRange) => setSelection({ customRange: nextRange })}
               />
             )}
-            {evaluation && <ExclusionNotice />}
+            {evaluation && <ReportOptionsNotice />}
           </RangeSelector>
         }
         placeholder={

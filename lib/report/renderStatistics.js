@@ -25,8 +25,8 @@ function renderNumbers(title, summaries, countColumn, localization) {
   });
 }
 
-function renderCounts(title, summaries, countColumn, localization) {
-  return renderTable({
+function createCountTable(title, summaries, countColumn, localization) {
+  return {
     title,
     columnWidths: [200, 390, 60],
     columnTitles: ['item', 'frequency', countColumn].map((column) =>
@@ -41,15 +41,22 @@ function renderCounts(title, summaries, countColumn, localization) {
           .join(' · '),
         String(summary.points.length),
       ]),
-  });
+  };
 }
 
-export function renderStatistics({ moduleSummaries, detailSummaries }, localization) {
+/** Counts the answers to the episode questions, such as body sites or seizure types. */
+export function createDetailTable({ detailSummaries }, localization) {
+  const title = localization.t('evaluation.episodeDetails');
+  return createCountTable(title, detailSummaries, 'answers', localization);
+}
+
+export function renderStatistics(evaluation, localization) {
+  const { moduleSummaries, detailSummaries } = evaluation;
   const { t } = localization;
   return [
     renderNumbers(t('report.dailyValues'), moduleSummaries, 'days', localization),
-    renderCounts(t('report.dailyAnswers'), moduleSummaries, 'days', localization),
-    renderCounts(t('evaluation.episodeDetails'), detailSummaries, 'answers', localization),
+    renderTable(createCountTable(t('report.dailyAnswers'), moduleSummaries, 'days', localization)),
+    renderTable(createDetailTable(evaluation, localization)),
     renderNumbers(t('report.episodeValues'), detailSummaries, 'answers', localization),
   ];
 }

@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import { fitTables } from './fitTables';
 import { html } from './html';
 import { SUMMARY_PAGE_HEIGHTS } from './layout';
+import { createDetailTable } from './renderStatistics';
 import {
   createEpisodeFigures,
   createFootnote,
@@ -42,10 +43,12 @@ function fitsOnOnePage(tables, pageHeight) {
   return tables.every((table, index) => table.rows.length === rowCounts[index]);
 }
 
-/** Beside episode figures, symptoms only fill spare room. The statistics table has them all. */
-function renderSpareSymptoms(symptomTable, availableHeight) {
-  const [rowCount] = fitTables([symptomTable], availableHeight).rowCounts;
-  return renderTable({ ...symptomTable, rows: symptomTable.rows.slice(0, rowCount) });
+/** Renders the leading rows that fit. The statistics section has all rows of these tables. */
+function renderSpareTables(tables, availableHeight) {
+  const { rowCounts } = fitTables(tables, availableHeight);
+  return tables.map((table, index) =>
+    renderTable({ ...table, rows: table.rows.slice(0, rowCounts[index]) }),
+  );
 }
 
 /**
@@ -66,6 +69,10 @@ export function renderSummaryPage(report, localization) {
     ? [createSymptomTable(evaluation, localization)].filter(hasRows)
     : [];
   const leadsWithSymptoms = !evaluation.episodes?.episodeDayCount;
+  const spareTables =
+    !leadsWithSymptoms && hasSection('statistics')
+      ? [createDetailTable(evaluation, localization), ...symptomTables].filter(hasRows)
+      : [];
   const tables = [
     ...(leadsWithSymptoms ? symptomTables : []),
     createMedicineTable(evaluation, localization),
@@ -86,7 +93,7 @@ export function renderSummaryPage(report, localization) {
   return {
     page: html`<div class="summary">
       ${[header, figures, strip, fittingBars].map((block) => block?.markup)}
-      ${!leadsWithSymptoms && symptomTables.map((table) => renderSpareSymptoms(table, spareHeight))}
+      ${renderSpareTables(spareTables, spareHeight)}
       ${tables.map((table, index) => renderFittingRows(table, rowCounts[index], referenceKey, t))}
       ${footnote.markup}
     </div>`,

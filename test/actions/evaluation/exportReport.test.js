@@ -58,7 +58,7 @@ test('the previous lab value can lie before the period', async () => {
     });
   }
 
-  expect(await exportText(services)).toContain('CRP 4 mg/L – 10 Jan 2027 2 mg/L (1 Jun 2026)');
+  expect(await exportText(services)).toContain('CRP 4 mg/L 0–5 10 Jan 2027 2 mg/L (1 Jun 2026)');
 });
 
 test('only the doses of the period are counted', async () => {

@@ -22,7 +22,7 @@ test('the episode modules name the episodes of the day, and stay unanswered', as
 
   await pressButton('New entry');
 
-  const hint = 'Episode already recorded 3 times for this day';
+  const hint = 'Episode recorded 3 times';
   expect(await screen.findByText('0 of 3 answered')).toBeOnTheScreen();
   expect(withinField('episode').getByText(hint)).toBeOnTheScreen();
   expect(withinField('brief_seizures').getByText(hint)).toBeOnTheScreen();
@@ -38,5 +38,5 @@ test("yesterday's episode is offered on Home, and absent from today's entry", as
   await pressButton('New entry');
 
   expect(await screen.findByText('0 of 3 answered')).toBeOnTheScreen();
-  expect(screen.queryByText(/already recorded/)).toBeNull();
+  expect(screen.queryByText(/Episode (already )?recorded/)).toBeNull();
 });

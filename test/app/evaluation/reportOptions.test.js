@@ -53,6 +53,15 @@ test('a module that was switched off stays out of a later export from the tab', 
   expect(text).not.toContain('Mood');
 });
 
+test('the tab says that a stored question will be printed', async () => {
+  await openOptions();
+  await enterText('Question 1', 'May I travel?');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('The PDF includes 1 question for your doctor.')).toBeOnTheScreen();
+});
+
 test('leaving with typed text asks first', async () => {
   await openOptions();
   await enterText('Question 1', 'May I travel?');

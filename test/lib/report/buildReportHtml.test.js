@@ -18,6 +18,17 @@ const painRecords = {
   entries: createEntries('2027-01-12', [{ pain: 5 }, null, { pain: 7 }]),
 };
 
+test('page 1 counts the answers to the episode questions', () => {
+  const [summaryPage] = splitPages(
+    createReportHtml({
+      modules: createModules('swelling_sites'),
+      findings: [createEpisode('2027-01-10', { values: { swelling_sites: ['throat'] } })],
+    }),
+  );
+
+  expect(summaryPage).toContain('Body sites Throat: 1');
+});
+
 test('html escapes text and keeps nested markup', () => {
   const markup = html`<i title="${'"\''}">${['<5 & ', html`<b>x</b>`, 0, null, false]}</i>`;
 
