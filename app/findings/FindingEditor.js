@@ -15,6 +15,7 @@ import { TextField } from '../../components/ui/TextField';
 import { MAX_DESCRIPTION_LENGTH } from '../../constants/findingLimits';
 import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
+import { useErrorScroll } from '../../hooks/useErrorScroll';
 import { useQuery } from '../../hooks/useQuery';
 import { changeType, hasUnusedEpisodeDetails } from '../../lib/findings/findingForm';
 import { getEpisodeName } from '../../lib/modules/conditions';
@@ -23,7 +24,6 @@ import { EpisodeDoses } from '../medicines/EpisodeDoses';
 import { EpisodeDetails } from './EpisodeDetails';
 import { LabSection } from './LabSection';
 import { PhotoSection } from './PhotoSection';
-import { useErrorScroll } from './useErrorScroll';
 import { useFindingEditor } from './useFindingEditor';
 
 const TYPES_WITH_SEVERITY = ['episode', 'other'];

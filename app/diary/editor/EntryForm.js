@@ -1,12 +1,12 @@
-import { useDeferredValue, useRef } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Banner } from '../../../components/ui/Banner';
-import { CARD_GAP, PAGE_PADDING } from '../../../constants/theme';
+import { PAGE_PADDING } from '../../../constants/theme';
+import { useErrorScroll } from '../../../hooks/useErrorScroll';
 import { EntryField } from './EntryField';
 import { EntryNote } from './EntryNote';
 import { EntryProgress } from './EntryProgress';
@@ -24,16 +24,7 @@ export function EntryForm({ record, isToday, hasDraftFailure, onDraftWrite, onCl
   const modules = useStore(store, (state) => state.modules);
   const isComplete = useDeferredValue(true, modules.length <= FIRST_PAINT_FIELD_COUNT);
   const renderedModules = isComplete ? modules : modules.slice(0, FIRST_PAINT_FIELD_COUNT);
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef(null);
-  const fieldOffsetsRef = useRef(new Map());
-
-  function scrollToField(moduleId) {
-    // A field has no offset before its first layout.
-    if (!fieldOffsetsRef.current.has(moduleId)) return;
-    const y = fieldOffsetsRef.current.get(moduleId) - CARD_GAP;
-    scrollViewRef.current.scrollTo({ y, animated: !isMotionReduced });
-  }
+  const { scrollRef, trackLayout, scrollToField } = useErrorScroll();
 
   return (
     <>
@@ -42,7 +33,7 @@ export function EntryForm({ record, isToday, hasDraftFailure, onDraftWrite, onCl
           <Banner isAlert icon="alert-outline" message={t('diary.editor.draftFailed')} />
         </View>
       )}
-      <ScrollContent ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScrollContent ref={scrollRef} contentContainerStyle={styles.content}>
         <EntryProgress
           store={store}
           record={record}
@@ -50,10 +41,7 @@ export function EntryForm({ record, isToday, hasDraftFailure, onDraftWrite, onCl
           hasDraftFailure={hasDraftFailure}
         />
         {renderedModules.map((module) => (
-          <View
-            key={module.id}
-            onLayout={(event) => fieldOffsetsRef.current.set(module.id, event.nativeEvent.layout.y)}
-          >
+          <View key={module.id} onLayout={trackLayout(module.id)}>
             <EntryField
               store={store}
               module={module}

@@ -2,6 +2,8 @@ import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CARD_GAP } from '../constants/theme';
+
 /**
  * Scrolls a form to an invalid field. trackLayout(...pathPrefixes) returns the onLayout handler
  * of the direct child of the scroll view that holds the fields with those path prefixes.
@@ -17,10 +19,11 @@ export function useErrorScroll() {
   }
 
   function scrollToField(fieldPath) {
-    const [, y = 0] =
+    // A field without a tracked prefix is at the top of the form.
+    const [, offset = 0] =
       [...offsetsRef.current].find(([prefix]) => `${fieldPath}.`.startsWith(`${prefix}.`)) ?? [];
     Keyboard.dismiss();
-    scrollRef.current.scrollTo({ y, animated: !isMotionReduced });
+    scrollRef.current.scrollTo({ y: Math.max(offset - CARD_GAP, 0), animated: !isMotionReduced });
   }
 
   return { scrollRef, trackLayout, scrollToField };
