@@ -19,7 +19,7 @@ export function useErrorScroll() {
   }
 
   function scrollToField(fieldPath) {
-    // A field without a tracked prefix is at the top of the form.
+    // A field has no offset if it is the first one, or before its first layout.
     const [, offset = 0] =
       [...offsetsRef.current].find(([prefix]) => `${fieldPath}.`.startsWith(`${prefix}.`)) ?? [];
     Keyboard.dismiss();

@@ -7,14 +7,25 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 /**
- * A card with a status circle, texts and a chevron. trailing replaces the chevron, and children
- * (such as badges) wrap in a row under the texts.
+ * A card with a status circle, texts and a chevron. leading replaces the circle, trailing replaces
+ * the chevron, and children (such as badges) wrap in a row under the texts.
  */
-export function ListRow({ icon, color, title, subtitle, trailing, children, style, ...cardProps }) {
+export function ListRow({
+  icon,
+  color,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  children,
+  style,
+  ...cardProps
+}) {
   const { isLargeText } = useTheme();
   const hasChevron = cardProps.onPress && !trailing;
   return (
     <Card style={[styles.row, style]} {...cardProps}>
+      {leading}
       {icon && !isLargeText && <IconCircle icon={icon} color={color} />}
       <View style={[styles.texts, isLargeText && trailing && styles.fullWidth]}>
         <Text variant="bodyStrong">{title}</Text>
