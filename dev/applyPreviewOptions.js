@@ -1,6 +1,7 @@
 import { openDiary } from '../actions/openDiary';
 import { getSettings } from '../db/settings';
 import { scaleText } from './browser/scaleText';
+import { attachLabSheets } from './browser/attachLabSheets';
 import { loadScenario } from './scenarios/loadScenario';
 
 const STORAGE_FAULTS = {
@@ -20,7 +21,10 @@ function injectStorageFault({ databaseFaults, files, splashScreen }, faultName) 
 async function fillEmptyDiary(services, { scenario, seed = '1' }) {
   const database = await openDiary(services);
   const { isOnboarded } = await database.read(getSettings);
-  if (!isOnboarded) await loadScenario({ ...services, database }, scenario, Number(seed));
+  if (!isOnboarded) {
+    await loadScenario({ ...services, database }, scenario, Number(seed));
+    if (scenario === 'demo') await attachLabSheets({ ...services, database });
+  }
   await database.close();
 }
 
