@@ -48,7 +48,9 @@ function findBoundsError({ min, max }, value, formatBound) {
 
 function findLimitError(module, value, formatter) {
   if (module.fieldType === 'duration') {
-    return findBoundsError(module, value, formatter.formatDuration);
+    // The catalog's daily durations, such as sleep, are parts of one day.
+    const max = module.scope === 'daily' && !module.isCustom ? MINUTES_PER_DAY : null;
+    return findBoundsError({ min: null, max }, value, formatter.formatDuration);
   }
   if (module.isInteger && !Number.isInteger(value)) return { code: 'notAnInteger' };
   return findBoundsError(module, value, (bound) =>
