@@ -7,8 +7,13 @@ const { playScenes } = require('./scenes/support/playScenes');
 const { applyColorScheme, applyLayout, LAYOUTS, LOCALES } = require('./scenes/support/variants');
 const { expect, test } = require('./support/preview');
 
-// These rules describe the outline of a web page, which a phone screen does not have.
-const DOCUMENT_RULES = ['landmark-one-main', 'page-has-heading-one', 'region'];
+// These rules concern a web page: its outline, and scrolling it with the Tab and arrow keys.
+const DOCUMENT_RULES = [
+  'landmark-one-main',
+  'page-has-heading-one',
+  'region',
+  'scrollable-region-focusable',
+];
 const CONTRAST_OPTIONS = { runOnly: ['color-contrast'] };
 const FULL_OPTIONS = {
   rules: Object.fromEntries(DOCUMENT_RULES.map((ruleId) => [ruleId, { enabled: false }])),

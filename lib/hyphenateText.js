@@ -1,7 +1,7 @@
 import { HYPHENATION_PATTERNS } from '../constants/hyphenationPatterns';
 
 const SOFT_HYPHEN = '\u00AD';
-const LONG_WORD_PATTERN = /[a-zäöüß]{10,}/gi;
+const LONG_WORD_PATTERN = /[a-zäöüß]{11,}/gi;
 const MIN_PART_LENGTH = 3;
 
 const BREAK_POINTS = HYPHENATION_PATTERNS.map((pattern) => ({

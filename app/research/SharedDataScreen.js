@@ -58,7 +58,7 @@ function SharedRecordList({ profile }) {
           }
           ListEmptyComponent={
             <EmptyState
-              icon="tray"
+              icon="flask-outline"
               title={t('research.shared.emptyTitle')}
               message={t('research.shared.emptyText')}
             />

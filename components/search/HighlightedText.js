@@ -9,11 +9,15 @@ export function HighlightedText({ segments, ...textProps }) {
   const matchStyle = [styles.match, { color: colors.red, backgroundColor: getTint('red') }];
   return (
     <Text {...textProps}>
-      {segments.map(({ text, isMatch }, index) => (
-        <NativeText key={index} style={isMatch && matchStyle}>
-          {text}
-        </NativeText>
-      ))}
+      {segments.map(({ text, isMatch }, index) =>
+        isMatch ? (
+          <NativeText key={index} style={matchStyle}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        ),
+      )}
     </Text>
   );
 }

@@ -9,6 +9,7 @@ const SCENE_GROUPS = [
   ...require('./settings'),
   ...require('./research'),
   ...require('./backup'),
+  ...require('./tutorials'),
   ...require('./failures'),
 ];
 

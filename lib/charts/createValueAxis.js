@@ -6,6 +6,7 @@ import { toClockTime } from '../timestamps';
 import { createSegmentPath, roundCoordinate } from './paths';
 
 const TICK_COUNT = 3;
+const MAX_LABEL_LENGTH = 5;
 
 /** @typedef {{value: number, text: string}} Tick */
 
@@ -46,10 +47,12 @@ export function listNumberTicks(min, max, formatter, minStep) {
 /** @returns {Tick[]} The ticks are in whole hours, or in minutes for short durations. */
 export function listDurationTicks(maxMinutes, formatter, t) {
   const [unitMinutes, unit] = maxMinutes >= 100 ? [MINUTES_PER_HOUR, 'hours'] : [1, 'minutes'];
-  return listRoundValues(0, maxMinutes / unitMinutes, 1).map((value) => ({
-    value: value * unitMinutes,
-    text: t(`evaluation.axis.${unit}`, { value: formatter.formatNumber(value) }),
-  }));
+  return listRoundValues(0, maxMinutes / unitMinutes, 1).map((value) => {
+    const number = formatter.formatNumber(value);
+    const text = t(`evaluation.axis.${unit}`, { value: number });
+    // The tick at 0 always fits, so the axis still names its unit.
+    return { value: value * unitMinutes, text: text.length > MAX_LABEL_LENGTH ? number : text };
+  });
 }
 
 /** @returns {Tick[]} */

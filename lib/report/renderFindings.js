@@ -61,7 +61,9 @@ function createFullRow(finding, detailModules, localization) {
       (module) =>
         `${module.label}: ${formatValue(module, finding.values[module.id], formatter, t)}`,
     );
-  const markup = html`<p><b>${finding.title}</b> <span class="muted">${facts.join(' · ')}</span></p>
+  const markup = html`<p>
+      <b>${finding.title}</b> <span class="muted">· ${facts.join(' · ')}</span>
+    </p>
     <p>${details.join(' · ')}</p>
     <p>${formatDoses(finding, localization)}</p>
     <p>${renderLabValues(finding, localization)}</p>
