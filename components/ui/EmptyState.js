@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 10,
+    paddingHorizontal: 8,
     paddingVertical: 24,
   },
   padded: { paddingHorizontal: 16 },

@@ -4,7 +4,7 @@ const selectRating = (app, moduleKey, rating) =>
 const diary = {
   name: 'diary',
   options: { scenario: 'demo' },
-  pagedScenes: ['home', 'home-draft', 'home-done', 'search-results'],
+  unboundedScenes: ['home', 'home-draft', 'home-done', 'search-results'],
   scenes: {
     home: (app) => app.waitForText('diary.home.headline.open'),
     entry: (app) => app.press('diary.home.newEntry'),
@@ -52,7 +52,7 @@ const diary = {
 const episodes = {
   name: 'episodes',
   options: { scenario: 'demo', now: '2027-01-15T00:30:00+01:00' },
-  pagedScenes: ['ongoing', 'stale', 'ended-toast'],
+  unboundedScenes: ['ongoing', 'stale', 'ended-toast'],
   scenes: {
     ongoing: (app) => app.press('episodes.start'),
     'another-dialog': (app) => app.press('episodes.another.button'),

@@ -3,7 +3,7 @@ const PHOTO_PATH = require.resolve('../../assets/icons/icon.png');
 const findings = {
   name: 'findings',
   options: { scenario: 'demo' },
-  pagedScenes: ['list'],
+  unboundedScenes: ['list'],
   scenes: {
     list: (app) => app.openTab('Findings'),
     episode: (app) => app.click('button', new RegExp(`, ${app.t('findings.types.episode')},`)),

@@ -5,7 +5,7 @@ const UPLOAD_URL = `${API_URL}/research/batches`;
 const research = {
   name: 'research',
   options: { scenario: 'demo' },
-  pagedScenes: ['shared', 'shared-raw'],
+  unboundedScenes: ['shared', 'shared-raw'],
   scenes: {
     off: (app) => app.openSetting('settings.research'),
     async 'consent-unchecked'(app) {

@@ -24,6 +24,7 @@ async function routeVideos({ page, language }) {
 const tutorials = {
   name: 'tutorials',
   options: { scenario: 'demo' },
+  unboundedScenes: ['player'],
   scenes: {
     async poster(app) {
       await app.openSetting('settings.tutorials');

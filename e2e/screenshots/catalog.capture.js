@@ -17,7 +17,7 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const SCENE_PATTERN = new RegExp(process.env.SCENE ?? '');
 const VARIANT_PATTERN = new RegExp(process.env.VARIANT ?? '');
 const MAX_HEIGHT = 14_000;
-const PAGED_LIST_HEIGHT = 1100;
+const UNBOUNDED_SCENE_HEIGHT = 1100;
 
 function listVariants(language) {
   return Object.entries(LAYOUTS)
@@ -52,11 +52,11 @@ async function growViewport(app, maxHeight) {
   await growViewport(app, maxHeight);
 }
 
-async function captureScene(app, { fileName, isPaged, variants }) {
+async function captureScene(app, { fileName, isUnbounded, variants }) {
   for (const [index, { name, colorScheme, layout }] of variants.entries()) {
     if (layout !== variants[index - 1]?.layout) {
       await applyLayout(app, layout);
-      await growViewport(app, isPaged ? PAGED_LIST_HEIGHT * layout.fontScale : MAX_HEIGHT);
+      await growViewport(app, isUnbounded ? UNBOUNDED_SCENE_HEIGHT * layout.fontScale : MAX_HEIGHT);
     }
     await applyColorScheme(app, colorScheme);
     await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, fileName) });
@@ -79,7 +79,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
         playScenes(page, { group, language, sceneNames }, (app, sceneName) =>
           captureScene(app, {
             fileName: `${group.name}.${sceneName}.png`,
-            isPaged: group.pagedScenes?.includes(sceneName),
+            isUnbounded: group.unboundedScenes?.includes(sceneName),
             variants,
           }),
         ),

@@ -8,7 +8,7 @@ const { createDriver } = require('./createDriver');
  * @typedef {object} SceneGroup Scenes that share one page load.
  * @property {string} name
  * @property {object} [options] The options of openPreview.
- * @property {string[]} [pagedScenes] The scenes whose list loads more rows as it scrolls.
+ * @property {string[]} [unboundedScenes] The scenes whose content grows with the viewport.
  * @property {Record<string, (app: ReturnType<typeof createDriver>) => Promise<unknown>>} scenes
  *   Each function leads from the state of the preceding scene to its own.
  */
