@@ -25,6 +25,11 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <Toast message={toast.message} actionLabel={toast.actionLabel} onAction={runToastAction} />
+    <Toast
+      message={toast.message}
+      actionLabel={toast.actionLabel}
+      onAction={runToastAction}
+      onDismiss={hideToast}
+    />
   );
 }

@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, PAGE_PADDING, RADII } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -10,23 +12,27 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 // Clears the tab bar with its floating button, and a Footer.
 const BOTTOM_OFFSET = 140;
 
-export function Toast({ message, actionLabel, onAction }) {
+export function Toast({ message, actionLabel, onAction, onDismiss }) {
+  const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
+  // With large text the toast is tall, and at the bottom Undo would cover Start and Ended on Home.
+  const isAtTop = isLargeText && Boolean(actionLabel);
   return (
     <View
       role="status"
       style={[
         styles.toast,
         !actionLabel && styles.untouchable,
-        { bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: colors.text },
+        isAtTop ? { top: insets.top + PAGE_PADDING } : { bottom: insets.bottom + BOTTOM_OFFSET },
+        { backgroundColor: colors.text },
       ]}
     >
       <Text
         variant="label"
         color="background"
-        style={[styles.message, !isLargeText && styles.inlineMessage]}
+        style={[styles.message, isLargeText ? styles.stackedMessage : styles.inlineMessage]}
       >
         {message}
       </Text>
@@ -36,6 +42,9 @@ export function Toast({ message, actionLabel, onAction }) {
             {actionLabel}
           </Text>
         </Touchable>
+      )}
+      {isAtTop && (
+        <IconButton icon="close" color="background" label={t('common.close')} onPress={onDismiss} />
       )}
     </View>
   );
@@ -55,6 +64,7 @@ const styles = StyleSheet.create({
   },
   untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1, padding: PAGE_PADDING },
+  stackedMessage: { flexBasis: '100%' },
   inlineMessage: { flex: 1 },
   action: {
     minHeight: MIN_TOUCH_SIZE,

@@ -1,3 +1,5 @@
+import { rollup } from 'd3-array';
+
 import { createChangeMarks, listEpisodeShades } from './annotations';
 import { createDateAxis } from './createDateAxis';
 import { createFrame } from './createFrame';
@@ -47,6 +49,12 @@ function drawTimes({ points, getX, getY }, dayWidth) {
 
 function drawNumbers({ points, getX, getY, frame }, dayWidth, bucketSize) {
   const buckets = reduceToBuckets(points, bucketSize);
+  // index - position is constant within a run of consecutive buckets, and grows at each gap.
+  const runLengths = rollup(
+    buckets,
+    (run) => run.length,
+    (bucket, position) => bucket.index - position,
+  );
   const spread = [];
   const dot = [];
   const vertices = [];
@@ -60,7 +68,8 @@ function drawNumbers({ points, getX, getY, frame }, dayWidth, bucketSize) {
 
     if (hasLeftNeighbor || hasRightNeighbor) vertices.push(vertex);
     if (hasLeftNeighbor && !hasRightNeighbor) vertices.push(null);
-    if (dayWidth >= MIN_DAY_WIDTH_FOR_DOTS || !(hasLeftNeighbor || hasRightNeighbor)) {
+    const runWidth = (runLengths.get(bucket.index - position) - 1) * bucketSize * dayWidth;
+    if (dayWidth >= MIN_DAY_WIDTH_FOR_DOTS || runWidth < 2 * DOT_RADIUS) {
       dot.push(createCirclePath(...vertex, DOT_RADIUS));
     }
     if (bucket.max > bucket.min) {

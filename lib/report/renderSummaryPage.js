@@ -19,6 +19,9 @@ import {
 } from './summaryTables';
 import { renderTable } from './table';
 
+// Counts of answers say little about fewer episodes, so the symptoms get the spare room first.
+const MIN_EPISODES_FOR_LEADING_DETAILS = 5;
+
 const hasRows = (table) => table.rows.length > 0;
 
 function renderFittingRows(table, rowCount, referenceKey, t) {
@@ -43,12 +46,27 @@ function fitsOnOnePage(tables, pageHeight) {
   return tables.every((table, index) => table.rows.length === rowCounts[index]);
 }
 
-/** Renders the leading rows that fit. The statistics section has all rows of these tables. */
-function renderSpareTables(tables, availableHeight) {
-  const { rowCounts } = fitTables(tables, availableHeight);
-  return tables.map((table, index) =>
-    renderTable({ ...table, rows: table.rows.slice(0, rowCounts[index]) }),
-  );
+function listSpareTables(evaluation, symptomTables, localization) {
+  const detailTable = createDetailTable(evaluation, localization);
+  const leadsWithDetails = evaluation.episodes.episodeCount >= MIN_EPISODES_FOR_LEADING_DETAILS;
+  const tables = leadsWithDetails
+    ? [detailTable, ...symptomTables]
+    : [...symptomTables, detailTable];
+  return tables.filter(hasRows);
+}
+
+/** Fills availableHeight table by table. The statistics section has all rows of these tables. */
+function renderSpareTables([table, ...laterTables], availableHeight, t) {
+  if (!table) return [];
+  const {
+    rowCounts: [rowCount],
+    remainingHeight,
+  } = fitTables([table], availableHeight);
+  if (rowCount === 0) return [];
+  return [
+    renderFittingRows(table, rowCount, 'report.moreFrom', t),
+    ...renderSpareTables(laterTables, remainingHeight, t),
+  ];
 }
 
 /**
@@ -71,7 +89,7 @@ export function renderSummaryPage(report, localization) {
   const leadsWithSymptoms = !evaluation.episodes?.episodeDayCount;
   const spareTables =
     !leadsWithSymptoms && hasSection('statistics')
-      ? [createDetailTable(evaluation, localization), ...symptomTables].filter(hasRows)
+      ? listSpareTables(evaluation, symptomTables, localization)
       : [];
   const tables = [
     ...(leadsWithSymptoms ? symptomTables : []),
@@ -93,7 +111,7 @@ export function renderSummaryPage(report, localization) {
   return {
     page: html`<div class="summary">
       ${[header, figures, strip, fittingBars].map((block) => block?.markup)}
-      ${renderSpareTables(spareTables, spareHeight)}
+      ${renderSpareTables(spareTables, spareHeight, t)}
       ${tables.map((table, index) => renderFittingRows(table, rowCounts[index], referenceKey, t))}
       ${footnote.markup}
     </div>`,

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { ModuleField } from '../../../components/form/ModuleField';
 import { useFormatter } from '../../../context/FormatterContext';
 import { useProfile } from '../../../context/ProfileContext';
-import { isEpisodeModule } from '../../../lib/evaluation/dayStates';
 import { getEpisodeName } from '../../../lib/modules/conditions';
 import { parseFieldInput } from '../../../lib/values/fieldInput';
 import { formatValue } from '../../../lib/values/formatValue';
@@ -28,7 +27,7 @@ export const EntryField = memo(function EntryField({
   const { setInput, setError } = store.getState();
 
   function getHint() {
-    if (episodeCount > 0 && isEpisodeModule(module)) {
+    if (episodeCount > 0 && module.key === 'episode') {
       const name = getEpisodeName(profile, t);
       return t('diary.editor.episodesRecorded', { name, count: episodeCount });
     }

@@ -14,7 +14,7 @@ async function renderWithEpisodes(...episodes) {
   await renderHome(services);
 }
 
-test('the episode modules name the episodes of the day, and stay unanswered', async () => {
+test('the episode module names the episodes of the day, and stays unanswered', async () => {
   await renderWithEpisodes(
     { startAt: '2027-01-13T23:00:00+01:00', endAt: '2027-01-14T01:00:00+01:00' },
     { startAt: '2027-01-14T08:00:00+01:00', episodeCount: 2 },
@@ -25,8 +25,7 @@ test('the episode modules name the episodes of the day, and stay unanswered', as
   const hint = 'Episode recorded 3 times';
   expect(await screen.findByText('0 of 3 answered')).toBeOnTheScreen();
   expect(withinField('episode').getByText(hint)).toBeOnTheScreen();
-  expect(withinField('brief_seizures').getByText(hint)).toBeOnTheScreen();
-  expect(withinField('pain').queryByText(hint)).toBeNull();
+  expect(withinField('brief_seizures').queryByText(hint)).toBeNull();
 });
 
 test("yesterday's episode is offered on Home, and absent from today's entry", async () => {

@@ -29,6 +29,25 @@ test('page 1 counts the answers to the episode questions', () => {
   expect(summaryPage).toContain('Body sites Throat: 1');
 });
 
+test('page 1 refers to the episode details that it has no room for', () => {
+  const modules = createModules(
+    ...Array.from({ length: 40 }, (_, index) => ({
+      scope: 'episode',
+      label: `Sign${index}`,
+      fieldType: 'boolean',
+    })),
+  );
+  const values = Object.fromEntries(modules.map((module) => [module.id, true]));
+
+  const [summaryPage] = splitPages(
+    createReportHtml({ modules, findings: [createEpisode('2027-01-10', { values })] }),
+  );
+
+  expect(summaryPage).toContain(
+    ` ${40 - summaryPage.match(/Sign\d+/g).length} more on page 2 and after`,
+  );
+});
+
 test('html escapes text and keeps nested markup', () => {
   const markup = html`<i title="${'"\''}">${['<5 & ', html`<b>x</b>`, 0, null, false]}</i>`;
 
