@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { reuseEqualMembers } from '../lib/reuseEqualMembers';
 import { useReloadOnCommit } from './useReloadOnCommit';
 
 const PAGE_SIZE = 20;
@@ -34,10 +35,7 @@ export function usePagedQuery(loadPage, parameters = {}) {
           const after = keptItems.at(-1) ?? null;
           const page = await loadPage(connection, { ...JSON.parse(key), after, limit });
 
-          // Unchanged items keep their identity, so that memoized rows do not render again.
-          const items = [...keptItems, ...page].map((item, index) =>
-            isEqual(item, loadedItems[index]) ? loadedItems[index] : item,
-          );
+          const items = reuseEqualMembers(loadedItems, [...keptItems, ...page]);
           const nextResult = { key, items, hasMore: page.length === limit };
           if (isEqual(previous, nextResult)) return;
           resultRef.current = nextResult;

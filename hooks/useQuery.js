@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { reuseEqualMembers } from '../lib/reuseEqualMembers';
 import { useReloadOnCommit } from './useReloadOnCommit';
 
 // Each hook here runs load(connection, parameters). load must be a module-level function, and
@@ -28,7 +29,7 @@ function useManualQuery(load, parameters) {
     const nextResult = await database
       .read((connection) => load(connection, JSON.parse(key)))
       .then(
-        (data) => ({ key, data }),
+        (data) => ({ key, data: reuseEqualMembers(resultRef.current?.data, data) }),
         (error) => ({ key, error }),
       );
     if (nextResult.error) console.warn(`Query ${load.name} failed`, nextResult.error);
