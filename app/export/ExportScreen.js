@@ -1,22 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { exportCsv } from '../../actions/export/exportCsv';
 import { ExportFileList } from '../../components/export/ExportFileList';
-import { Footer } from '../../components/layout/Footer';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
-import { ProgressBar } from '../../components/ui/ProgressBar';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useAction } from '../../hooks/useAction';
-import { useProgressState } from '../../hooks/useProgressState';
+import { ExportFooter } from './ExportFooter';
 
 export function ExportScreen() {
   const { t } = useTranslation();
@@ -24,7 +20,6 @@ export function ExportScreen() {
   const formatter = useFormatter();
   const { lastExportAt } = useSettings();
   const [exportedFiles, setExportedFiles] = useState([]);
-  const [fraction, showFraction] = useProgressState();
 
   const [shareFile] = useAction(
     ({ uri, tableName }) =>
@@ -34,16 +29,6 @@ export function ExportScreen() {
       }),
     'export.shareFailed',
   );
-
-  const [exportAll, isExporting] = useAction(async () => {
-    setExportedFiles([]);
-    showFraction(0);
-    const newFiles = await exportCsv(services, { t, formatter }, showFraction).finally(() => {
-      showFraction(null);
-    });
-    setExportedFiles(newFiles);
-    await shareFile(newFiles[0]);
-  }, 'export.failed');
 
   return (
     <Screen>
@@ -65,10 +50,7 @@ export function ExportScreen() {
         <ExportFileList exportedFiles={exportedFiles} onShare={shareFile} />
         <Banner icon="image-off-outline" color="secondaryText" message={t('export.photoNotice')} />
       </ScrollContent>
-      <Footer>
-        {fraction !== null && <ProgressBar label={t('export.progress')} fraction={fraction} />}
-        <Button label={t('export.action')} isPending={isExporting} onPress={exportAll} />
-      </Footer>
+      <ExportFooter onFilesChange={setExportedFiles} onShare={shareFile} />
     </Screen>
   );
 }

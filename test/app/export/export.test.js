@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/controls';
 import { createDiary } from '../../support/diary';
 import { renderApp } from '../../support/renderApp';
-import { exportThroughSettings } from '../../support/settingsScreens';
+import { exportThroughSettings, openSettingsRow } from '../../support/settingsScreens';
 import { pressDialogButton } from '../../support/systemUi';
 
 async function exportOnFullDisk() {
@@ -57,4 +57,20 @@ test('a failed write leaves the last export time unchanged', async () => {
   await pressDialogButton('OK');
 
   expect(screen.getByText('No export yet')).toBeOnTheScreen();
+});
+
+test('an export shows a progress bar until the files exist', async () => {
+  const services = await createDiary();
+  const { writeText } = services.files;
+  let allowWrites;
+  const permission = new Promise((resolve) => (allowWrites = resolve));
+  services.files.writeText = (...parameters) => permission.then(() => writeText(...parameters));
+  await openSettingsRow(services, /^Export/);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Export all data as CSV' }));
+
+  expect(await screen.findByRole('progressbar', { name: 'Making your files' })).toBeOnTheScreen();
+  allowWrites();
+  await screen.findByText('Last export: 14 Jan 2027, 10:00');
+  expect(screen.queryByRole('progressbar', { name: 'Making your files' })).toBeNull();
 });

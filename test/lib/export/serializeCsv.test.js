@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
@@ -39,11 +40,14 @@ test('any text that is not a formula is identical after parsing', async () => {
 });
 
 describe('a table of several batches', () => {
-  const numbers = Array.from({ length: 501 }, (_, index) => index);
-  const table = { header: ['number'], records: numbers, toRow: (number) => [number] };
+  const rows = range(1001).map((rowIndex) => Array(50).fill(rowIndex));
+  const table = createTable(range(50).map(String), rows);
 
-  test('has each row once, on its own line', async () => {
-    expect(await serializeCsv(table)).toBe(`\uFEFFnumber\r\n${numbers.join('\r\n')}\r\n`);
+  test('has each row once, in order', async () => {
+    const text = await serializeCsv(table);
+
+    const { data } = Papa.parse(text, { dynamicTyping: true, skipEmptyLines: true });
+    expect(data.slice(1)).toEqual(rows);
   });
 
   test('reports the serialized row count between batches', async () => {
@@ -51,6 +55,6 @@ describe('a table of several batches', () => {
 
     await serializeCsv(table, onBatch);
 
-    expect(onBatch.mock.calls).toEqual([[250], [500]]);
+    expect(onBatch.mock.calls).toEqual([[500], [1000]]);
   });
 });
