@@ -35,8 +35,9 @@
       * {
         scrollbar-width: none;
       }
-      /* react-native-web's switch is smaller than a phone's, and ignores thumbColor while on. */
-      div:has(> input[role='switch']) {
+      /* react-native-web's switch is smaller than a phone's, and ignores thumbColor while on.
+         Without the attribute selector, :has() would restyle the whole page on each keystroke. */
+      div[style*='width: 40px']:has(> input[role='switch']) {
         width: 51px !important;
         height: 31px !important;
         > :first-child {
