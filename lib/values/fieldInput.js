@@ -1,4 +1,4 @@
-import { MINUTES_PER_HOUR } from '../../constants/dates';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../constants/dates';
 import { MAX_FRACTION_DIGITS, parseNumber } from './parseNumber';
 
 /**
