@@ -22,7 +22,8 @@ import { ConsentScreen } from '../research/ConsentScreen';
 import { ResearchScreen } from '../research/ResearchScreen';
 import { SharedDataScreen } from '../research/SharedDataScreen';
 import { SearchScreen } from '../search/SearchScreen';
-import { TUTORIALS_SCREENS } from '../tutorials/screens';
+import { TutorialScreen } from '../tutorials/TutorialScreen';
+import { TutorialsScreen } from '../tutorials/TutorialsScreen';
 
 /** Maps each route name above the tabs to its screen. */
 export const STACK_SCREENS = {
@@ -49,6 +50,7 @@ export const STACK_SCREENS = {
   Restore: RestoreScreen,
   Search: SearchScreen,
   SharedData: SharedDataScreen,
+  Tutorial: TutorialScreen,
+  Tutorials: TutorialsScreen,
   Welcome: WelcomeScreen,
-  ...TUTORIALS_SCREENS,
 };
