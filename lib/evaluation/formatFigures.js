@@ -16,12 +16,13 @@ const EPISODE_FIGURES = [
   'freeDayCount',
   'longestFreeRun',
   'medianDuration',
+  'longestDuration',
   'treatedCount',
 ];
 
 function formatFigure(figure, value, { t, formatter }) {
   if (value === null) return '–';
-  if (figure === 'medianDuration')
+  if (figure === 'medianDuration' || figure === 'longestDuration')
     return formatFindingDuration(Math.round(value * 60), formatter, t);
   if (figure === 'longestFreeRun') return t('evaluation.dayCount', { count: value });
   return formatter.formatNumber(value);
@@ -30,20 +31,21 @@ function formatFigure(figure, value, { t, formatter }) {
 /**
  * Lists the episode figures that the records determine, as text.
  * @returns {{id: string, label: string, value: string, precedingValue: string | null,
- *   isTally: boolean}[]} precedingValue is null without a preceding period.
+ *   hasTile: boolean}[]} precedingValue is null without a preceding period. The report prints a
+ *   figure without a tile as a line.
  */
 export function listEpisodeFigures({ episodes, preceding }, localization) {
   if (episodes === null) return [];
   const figures = EPISODE_FIGURES.map((id) => ({
     id,
     label: localization.t(`evaluation.figures.${id}`),
-    isTally: false,
+    hasTile: id !== 'longestDuration',
     getValue: (summary) => summary[id],
   }));
   const tallies = episodes.tallies.map(({ module }, index) => ({
     id: module.id,
     label: localization.t('evaluation.figures.tally', { label: module.label }),
-    isTally: true,
+    hasTile: false,
     getValue: (summary) => summary.tallies[index].total,
   }));
   return [...figures, ...tallies]

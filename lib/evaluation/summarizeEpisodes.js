@@ -12,6 +12,7 @@ import { countDays, listRuns } from './dayStates';
  * @property {number | null} episodeCount
  * @property {number | null} treatedCount
  * @property {number | null} medianDuration In minutes.
+ * @property {number | null} longestDuration In minutes.
  * @property {number | null} episodeDayCount
  * @property {number | null} freeDayCount
  * @property {number | null} longestFreeRun In days.
@@ -43,6 +44,7 @@ export function summarizeEpisodes(period, dayStates, modules) {
     treatedCount:
       episodes.length > 0 ? countEpisodes(episodes.filter(({ doseCount }) => doseCount > 0)) : null,
     medianDuration: median(durations) ?? null,
+    longestDuration: max(durations) ?? null,
     episodeDayCount,
     freeDayCount: countDays(dayStates, 'free'),
     longestFreeRun: max(listRuns(dayStates, 'free'), (run) => run.dayCount) ?? 0,

@@ -95,7 +95,7 @@ function createTiles(figures, t) {
   };
 }
 
-function createTallyLine(figure, t) {
+function createFigureLine(figure, t) {
   const precedingText = figure.precedingValue && ` (${formatPrecedingValue(figure, t)})`;
   const text = `${figure.label}: ${figure.value}${precedingText ?? ''}`;
   return {
@@ -109,10 +109,10 @@ export function createEpisodeFigures(evaluation, localization) {
   const { t } = localization;
   const figures = listEpisodeFigures(evaluation, localization);
   if (figures.length === 0) return null;
-  const tileFigures = figures.filter((figure) => !figure.isTally);
+  const tileFigures = figures.filter((figure) => figure.hasTile);
   return createSection(t('evaluation.episodes'), [
     createTiles(tileFigures, t),
-    ...figures.filter((figure) => figure.isTally).map((figure) => createTallyLine(figure, t)),
+    ...figures.filter((figure) => !figure.hasTile).map((figure) => createFigureLine(figure, t)),
     ...(evaluation.preceding
       ? [createSmallPrint(formatPrecedingPeriod(evaluation, localization))]
       : []),

@@ -48,6 +48,19 @@ test('page 1 refers to the episode details that it has no room for', () => {
   );
 });
 
+test('page 1 states the longest duration beside the median', () => {
+  const findings = [
+    createEpisode('2027-01-09T08:00', { end: '2027-01-09T08:01' }),
+    createEpisode('2027-01-10T08:00', { end: '2027-01-10T08:07' }),
+    createEpisode('2027-01-11', { isOngoing: true }),
+  ];
+
+  const [summaryPage] = splitPages(createReportHtml({ findings }));
+
+  expect(summaryPage).toContain('4 min Median duration');
+  expect(summaryPage).toContain('Longest duration: 7 min');
+});
+
 test('html escapes text and keeps nested markup', () => {
   const markup = html`<i title="${'"\''}">${['<5 & ', html`<b>x</b>`, 0, null, false]}</i>`;
 
