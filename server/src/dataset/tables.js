@@ -1,3 +1,4 @@
+import { FINDING_FIELDS } from '../schemas/record.js';
 import { ENTRIES_QUERY, FINDINGS_QUERY, MIN_GROUP_SIZE, PARTICIPANTS_QUERY } from './queries.js';
 
 const SUPPRESSION_NOTE =
@@ -23,8 +24,6 @@ const VALUE_COLUMNS = {
     'A code of kind option. A multiple choice has one row per selected option, or one row ' +
     'without a value if the selection is empty.',
 };
-
-const FINDING_FIELDS = ['severity', 'duration_minutes', 'count', 'lab_values'];
 
 function buildValueRows(record, moduleEntries) {
   return moduleEntries.flatMap(([moduleKey, value]) => {

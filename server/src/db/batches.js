@@ -37,7 +37,7 @@ export async function upsertParticipant(transaction, batch) {
 }
 
 /** Writes all rows with one statement and one JSON parameter. */
-export function upsertRows(transaction, exportId, rows) {
+function upsertRows(transaction, exportId, rows) {
   return transaction.execute(sql`
     insert into records (export_id, identity, key, day_offset, payload)
     select ${exportId}, identity, key, day_offset, payload

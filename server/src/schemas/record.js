@@ -62,6 +62,8 @@ const FINDING_FIELD_RULES = [
   },
 ];
 
+export const FINDING_FIELDS = FINDING_FIELD_RULES.map(({ field }) => field);
+
 function isObject(value) {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
