@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -33,9 +35,17 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first render of a test file transforms React Native when the cache is cold.
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which halves the throughput of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker retains memory from each test file, so it restarts once its heap exceeds this size.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.js']),
-    // lib/, db/ and actions/ do not depend on the platform, so their tests run once.
-    createProject('android', ['<rootDir>/test/{acceptance,app,components,device}/**/*.test.js']),
+    // Android repeats the acceptance checks and the tests of code that reads Platform.
+    createProject('android', [
+      '<rootDir>/test/{acceptance,device}/**/*.test.js',
+      '<rootDir>/test/app/{about,lock}/*.test.js',
+      '<rootDir>/test/app/diary/fields.test.js',
+    ]),
   ],
 };

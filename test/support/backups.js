@@ -10,7 +10,6 @@ import { encodeJson } from '../../lib/backup/payloads';
 import { createDiary } from './diary';
 import { storeEntry } from './entries';
 import { storeFinding } from './findings';
-import { synchronousAesGcm } from './synchronousAesGcm';
 
 /** Returns a diary with one entry, and one finding that has one photo per item of photos. */
 export async function createFilledDiary({
@@ -25,7 +24,7 @@ export async function createFilledDiary({
   }
   await storeEntry(services, '2027-01-13', { pain: 6 }, note);
   await storeFinding(services, { id: services.createId(), type: 'lab', title: note, attachments });
-  return { ...services, cipher: { ...services.cipher, ...synchronousAesGcm } };
+  return services;
 }
 
 export async function createBackupBytes(services, password = null) {

@@ -6,6 +6,7 @@ import { createDatabaseFaults } from '../../dev/fakes/databaseFaults';
 import { createFakeFiles } from '../../dev/fakes/files';
 import { createResearchServer } from '../../dev/fakes/researchServer';
 import { createSqliteStorage } from './sqlite';
+import { synchronousAesGcm } from './synchronousAesGcm';
 
 /** Returns the same key as the app's JavaScript scrypt, in a fraction of the time. */
 async function deriveKeyNatively(password, salt, cost, onProgress) {
@@ -28,7 +29,7 @@ export function createTestServices({ databaseDirectory, ...overrides } = {}) {
     ...fakes,
     researchServer,
     researchApi: researchServer.api,
-    cipher: { ...fakes.cipher, deriveKey: deriveKeyNatively },
+    cipher: { ...fakes.cipher, ...synchronousAesGcm, deriveKey: deriveKeyNatively },
     databaseFaults,
     openConnection: async (name) =>
       databaseFaults.wrapConnection(await storage.openConnection(name)),

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers';
+
 import { act, configure, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
@@ -5,12 +7,18 @@ import { App } from '../../app/App';
 import { createTestServices } from './createTestServices';
 import { resetStores } from './stores';
 
-// A screen's first render transforms its modules when Jest's cache is cold.
-configure({ asyncUtilTimeout: 10_000 });
+// Timers run only when a test advances them, as findBy and waitFor do, so no result depends on the
+// machine's speed. asyncUtilTimeout is therefore simulated time.
+configure({ asyncUtilTimeout: 2_000 });
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
+});
 
 /** Lets pending database calls and the renders that follow them finish. */
 export function flushPromises() {
-  return act(() => new Promise(jest.requireActual('node:timers').setImmediate));
+  return act(() => new Promise(setImmediate));
 }
 
 /**

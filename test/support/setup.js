@@ -21,14 +21,6 @@ jest.mock('react-native/Libraries/Components/Switch/Switch', () => {
 
 jest.mock('zustand', () => ({ ...jest.requireActual('zustand'), create: mockCreateStore }));
 
-// These library components set state from their own timers, which no test can wrap in act.
-const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
-const logError = console.error;
-console.error = (message, ...values) => {
-  const isActWarning = String(message).includes('not wrapped in act');
-  if (!isActWarning || !TIMER_DRIVEN_COMPONENTS.includes(values[0])) logError(message, ...values);
-};
-
 // React Native's Jest mock has fontScale 2, which selects the large-text layouts.
 const dimensions = { ...Dimensions.get('window'), fontScale: 1 };
 Dimensions.set({ window: dimensions, screen: dimensions });

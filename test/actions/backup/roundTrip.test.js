@@ -9,13 +9,12 @@ import { upsertFinding } from '../../../db/findings';
 import { upsertMedicine } from '../../../db/medicines';
 import { loadScenario } from '../../../dev/scenarios/loadScenario';
 import { saveTemplate } from '../../../dev/scenarios/saveTemplate';
-import { createTranslator } from '../../../i18n';
-import { createFormatter } from '../../../lib/createFormatter';
 import { addDays } from '../../../lib/dates';
 import { createFinding } from '../../../lib/findings/createFinding';
 import { createBackupBytes, readPhotos, restoreBytes } from '../../support/backups';
 import { createTestDiary } from '../../support/createTestDiary';
 import { seedOnboarding } from '../../support/seedOnboarding';
+import { createLocalization } from '../../support/localization';
 
 const TIMESTAMP = '2027-01-10T08:00:00+01:00';
 
@@ -113,10 +112,8 @@ async function createGeneratedDiary({ label, entries, findings }) {
 }
 
 async function readCsvAndPhotos(services) {
-  const t = createTranslator('en');
-  const formatter = createFormatter({ language: 'en', regionCode: 'GB', uses24HourClock: true }, t);
   return {
-    csv: await buildCsvFiles(services, { t, formatter }),
+    csv: await buildCsvFiles(services, createLocalization()),
     photos: await readPhotos(services),
   };
 }

@@ -33,7 +33,6 @@ async function chooseFile(bytes) {
 async function confirmRestore() {
   await pressButton('Restore this backup');
   await pressDialogButton('Replace diary');
-  await flushPromises();
   await screen.findByText('Your diary is restored');
 }
 
@@ -49,7 +48,7 @@ test('restoring from Settings shows the restored findings', async () => {
 });
 
 test('restoring from the welcome screen leads to the tabs, with all photos', async () => {
-  services = await createTestDiary({ cipher: source.cipher });
+  services = await createTestDiary();
   services.documents.setFileToPick({ name: 'diary.okapi', bytes: await createBackupBytes(source) });
   await renderApp({ services });
 
@@ -145,7 +144,6 @@ test('a full disk shows an error and keeps the diary', async () => {
   services.files.failWrites(2);
 
   await pressDialogButton('Replace diary');
-  await flushPromises();
 
   expect(await screen.findByText('The backup could not be restored')).toBeOnTheScreen();
   expect(await services.files.list('photos')).toEqual(['p0.jpg']);
@@ -158,7 +156,6 @@ test('the confirmation announces a withdrawal, which is then sent', async () => 
   await pressButton('Restore this backup');
   expect(await screen.findByTestId('dialog')).toHaveTextContent(/Restoring withdraws that number/);
   await pressDialogButton('Replace diary');
-  await flushPromises();
 
   await waitFor(() => expect(services.researchServer.listWithdrawnIds()).toHaveLength(1));
 });

@@ -4,7 +4,7 @@ import { enterText, pressButton, pressRadio } from '../../support/controls';
 import { readExportedTables } from '../../support/csv';
 import { renderEditor } from '../../support/diaryScreens';
 import { readDraftDates, readSavedValues } from '../../support/entries';
-import { flushPromises, restartApp } from '../../support/renderApp';
+import { restartApp } from '../../support/renderApp';
 import { pickDateTime, pressDialogButton } from '../../support/systemUi';
 
 const TODAY = '2027-01-14';
@@ -13,7 +13,6 @@ const entries = { [TODAY]: { pain: 2 } };
 async function changeDate(date) {
   await pressButton(/^Date: /);
   await pickDateTime(date);
-  await flushPromises();
 }
 
 test('every change survives the end of the process, invalid text included', async () => {

@@ -15,8 +15,6 @@ async function renderHomeAt(timestamp, entries) {
 
 const listHistoryDates = () => screen.getByTestId('history').props.data.map((day) => day.date);
 
-afterEach(() => jest.useRealTimers());
-
 test('a diary without entries shows the empty state and no streak', async () => {
   await renderHome(await createDiary());
 
@@ -117,11 +115,6 @@ test.each([
 });
 
 test('today follows midnight while the app stays open', async () => {
-  // The asynchronous helpers need the other timers to be real.
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-    advanceTimers: true,
-  });
   const services = await renderHomeAt('2027-01-14T23:59:00+01:00', { '2027-01-14': { pain: 1 } });
 
   services.clock.advanceMinutes(2);

@@ -69,7 +69,6 @@ test.each([
 
   await pressButton('Delete entry');
   await pressDialogButton(buttonName);
-  await flushPromises();
 
   expect(await readSavedValues(services)).toEqual(expectedValues);
 });

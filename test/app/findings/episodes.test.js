@@ -26,9 +26,8 @@ async function startEpisodeOnHome() {
 }
 
 async function answerAnotherOne(answer) {
-  fireEvent.press(screen.getByRole('button', { name: 'Another one' }));
+  await pressButton('Another one');
   await pressDialogButton(answer);
-  await flushPromises();
 }
 
 test('one tap on Home stores an episode titled with the word of the condition', async () => {

@@ -144,9 +144,8 @@ test.each([
   const services = await createDiary({ findings: [{}] });
   await openSavedFinding(services, 'Check-up');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delete finding' }));
+  await pressButton('Delete finding');
   await pressDialogButton(answer);
-  await flushPromises();
 
   expect(await readFindings(services)).toHaveLength(findingCount);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../support/controls';
 import { createDiary } from '../../support/diary';
@@ -15,9 +15,8 @@ async function createDiaryWithPhotos() {
 }
 
 async function confirmButton(name, answer) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
   await pressDialogButton(answer);
-  await flushPromises();
 }
 
 test('a picker that returns six photos adds five and explains the limit', async () => {
@@ -50,7 +49,7 @@ test('a photo that arrives after the editor was left is not kept', async () => {
   let deliverUris;
   services.photoPicker.takePhoto = () => new Promise((resolve) => (deliverUris = resolve));
   await openNewFinding(services);
-  fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
+  await pressButton('Take photo');
   await pressButton('Back');
 
   deliverUris(uris);
@@ -124,7 +123,6 @@ test('a launch removes only the unreferenced photo files', async () => {
   await services.files.createFile('photos', 'orphan.jpg');
 
   await renderApp({ services });
-  await flushPromises();
 
   expect(await services.files.list('photos')).toEqual(['a.jpg', 'b.jpg']);
 });
@@ -135,7 +133,7 @@ test('the input and all photos return when the process ends while the camera is 
   await enterText('Title', 'Blood test');
   await pressButton('Choose photos');
   services.photoPicker.takePhoto = () => new Promise(() => {});
-  fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
+  await pressButton('Take photo');
   services.photoPicker.setPendingCount(1);
 
   await restartApp(services);

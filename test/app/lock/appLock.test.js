@@ -1,10 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../../db/settings';
-import { pressButton, pressControl } from '../../support/controls';
+import { enterText, pressButton, pressControl, setSwitch } from '../../support/controls';
 import { createDiary } from '../../support/diary';
 import { readSavedValues } from '../../support/entries';
-import { flushPromises, renderApp, restartApp, setAppState } from '../../support/renderApp';
+import { renderApp, restartApp, setAppState } from '../../support/renderApp';
 import { pressDialogButton } from '../../support/systemUi';
 
 const queryLockScreen = () => screen.queryByText('Okapi is locked');
@@ -30,8 +30,7 @@ async function leaveApp(services, minuteCount) {
 
 async function setLockSwitch(value) {
   await pressControl('tab', 'Settings');
-  fireEvent(getLockSwitch(), 'valueChange', value);
-  await flushPromises();
+  await setSwitch('App lock', value);
 }
 
 test('the lock is off by default', async () => {
@@ -148,7 +147,7 @@ test('the inactive state does not lock', async () => {
 test('the open screen and its typed text survive a lock', async () => {
   const services = await launchApp();
   await pressButton('New entry');
-  await userEvent.paste(await screen.findByLabelText(/^Weight/), '71,');
+  await enterText('Weight', '71,');
 
   await leaveApp(services, 5);
   services.authenticator.setResult('success');
@@ -160,14 +159,13 @@ test('the open screen and its typed text survive a lock', async () => {
 test('a dialog that was left open cannot delete anything while the app is locked', async () => {
   const services = await launchApp();
   await pressButton('New entry');
-  await userEvent.paste(await screen.findByLabelText(/^Weight/), '71');
+  await enterText('Weight', '71');
   await pressButton('Save');
   await pressButton('New entry');
   await pressButton('Delete entry');
 
   await leaveApp(services, 5);
   await pressDialogButton('Delete');
-  await flushPromises();
 
   expect(await readSavedValues(services)).toEqual({ '2027-01-14': { weight_kg: 71 } });
 });

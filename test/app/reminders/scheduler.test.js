@@ -2,17 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../../db/settings';
 import { pressButton, pressRadio } from '../../support/controls';
+import { saveTodayWithPain } from '../../support/diaryScreens';
 import { storeEntry } from '../../support/entries';
 import { createReminderDiary, deliverAt } from '../../support/reminders';
 import { renderApp, restartApp, terminateApp } from '../../support/renderApp';
 
 const TODAY_AT_20 = '2027-01-14T20:00:00+01:00';
-
-async function saveTodaysEntry() {
-  await pressButton('New entry');
-  await pressRadio('Pain 6');
-  await pressButton('Save');
-}
 
 async function tapReminderWhileClosed(services) {
   await renderApp({ services });
@@ -26,7 +21,7 @@ test("saving today at 19:00 and closing the app silences 20:00, but not tomorrow
   services.clock.setNow('2027-01-14T19:00:00+01:00');
   await renderApp({ services });
 
-  await saveTodaysEntry();
+  await saveTodayWithPain(6);
   await terminateApp(services);
 
   expect(deliverAt(services, TODAY_AT_20)).toHaveLength(0);
@@ -47,7 +42,7 @@ test('saving today dismisses the delivered reminder', async () => {
   const { services } = await renderApp({ services: await createReminderDiary([{}]) });
   deliverAt(services, TODAY_AT_20);
 
-  await saveTodaysEntry();
+  await saveTodayWithPain(6);
 
   expect(services.notifier.delivered).toEqual([]);
 });
@@ -136,7 +131,7 @@ describe('the offer', () => {
     await renderApp({ services: await createReminderDiary([]) });
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
 
-    await saveTodaysEntry();
+    await saveTodayWithPain(6);
 
     expect(await screen.findByText(OFFER_TITLE)).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';
 import { readActiveKeys, readTemplate } from '../../support/modules';
 import { addCustomItem, openModuleSetup } from '../../support/moduleScreens';
-import { flushPromises, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { pressDialogButton } from '../../support/systemUi';
 
 const UNUSED_ITEM = { label: 'Bath', fieldType: 'boolean' };
@@ -15,7 +15,6 @@ let services;
 async function saveEdit(dialogButtonName) {
   await pressButton('Done');
   if (dialogButtonName) await pressDialogButton(dialogButtonName);
-  await flushPromises();
   await pressButton('Save');
 }
 

@@ -7,7 +7,7 @@ import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';
 import { readActiveKeys, readTemplate } from '../../support/modules';
 import { addCustomItem, openModuleSetup } from '../../support/moduleScreens';
-import { flushPromises, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { pressDialogButton } from '../../support/systemUi';
 
 let services;
@@ -109,7 +109,6 @@ describe('changing the condition', () => {
     await pressRadio('Acute intermittent porphyria');
     await pressButton('Save');
     await pressDialogButton(offerButtonName);
-    await flushPromises();
   }
 
   beforeEach(openModuleSetup);

@@ -1,11 +1,9 @@
-import { createTranslator } from '../../../i18n';
-import { createFormatter } from '../../../lib/createFormatter';
 import { createCalendarScale } from '../../../lib/diary/createCalendarScale';
 import { createCatalogModule } from '../../../lib/modules/definitions';
 import { describeModule } from '../../../lib/modules/describeModule';
+import { createLocalization } from '../../support/localization';
 
-const t = createTranslator('en');
-const formatter = createFormatter({ language: 'en', uses24HourClock: true }, t);
+const { t, formatter } = createLocalization();
 
 function createScale(key, monthValues) {
   return createCalendarScale(

@@ -1,7 +1,5 @@
 import fc from 'fast-check';
 
-import { createTranslator } from '../../../i18n';
-import { createFormatter } from '../../../lib/createFormatter';
 import { createFinding } from '../../../lib/findings/createFinding';
 import {
   changeDuration,
@@ -15,13 +13,11 @@ import { formatFindingDuration } from '../../../lib/findings/formatFindingDurati
 import { parseFindingForm } from '../../../lib/findings/parseFindingForm';
 import { createLabRow } from '../../../lib/labs/labRow';
 import { toTimestamp } from '../../../lib/timestamps';
+import { createLocalization } from '../../support/localization';
 
 const NOW = '2027-01-14T10:00:00+01:00';
 const TIME_ZONE = 'Europe/Berlin';
-const t = createTranslator('en');
-const createLanguageFormatter = (language) =>
-  createFormatter({ language, regionCode: 'GB', uses24HourClock: true }, t);
-const formatter = createLanguageFormatter('en');
+const { t, formatter } = createLocalization();
 const NEW_FORM = createFindingForm(
   { id: 'id', type: 'episode', now: NOW, episodeName: 'Seizure' },
   formatter,
@@ -161,7 +157,7 @@ test('an unedited form returns its finding in any time zone and language', () =>
       const context = {
         savedFinding,
         timeZone: zones[2],
-        formatter: createLanguageFormatter(language),
+        formatter: createLocalization(language).formatter,
       };
 
       const form = toFindingForm(savedFinding, [], context.formatter);

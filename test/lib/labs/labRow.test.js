@@ -1,12 +1,12 @@
-import { createFormatter } from '../../../lib/createFormatter';
 import { changeLabRow, createLabRow, parseLabRow } from '../../../lib/labs/labRow';
 import {
   listLabSuggestions,
   suggestLabNames,
   suggestLabUnits,
 } from '../../../lib/labs/labSuggestions';
+import { createLocalization } from '../../support/localization';
 
-const formatter = createFormatter({ language: 'de', regionCode: 'DE', uses24HourClock: true });
+const { formatter } = createLocalization('de');
 const HISTORY = [
   { name: 'CRP', unit: 'mg/dL', refLow: null, refHigh: 0.5 },
   { name: 'crp', unit: 'mg/dl', refLow: 0, refHigh: 1 },

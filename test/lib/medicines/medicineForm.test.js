@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 
-import { createTranslator } from '../../../i18n';
-import { createFormatter } from '../../../lib/createFormatter';
 import { addDays } from '../../../lib/dates';
 import { createMedicineForm, parseMedicineForm } from '../../../lib/medicines/medicineForm';
+import { createLocalization } from '../../support/localization';
 
 const TODAY = '2027-01-14';
-const formatter = createFormatter({ language: 'en' }, createTranslator('en'));
+const { formatter } = createLocalization();
 
 function createMedicine(...periods) {
   const dosages = periods.map(([amount, startDate, endDate]) => ({

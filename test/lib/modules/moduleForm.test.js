@@ -1,5 +1,3 @@
-import { createTranslator } from '../../../i18n';
-import { createFormatter } from '../../../lib/createFormatter';
 import { createCatalogModule } from '../../../lib/modules/definitions';
 import { describeModule } from '../../../lib/modules/describeModule';
 import {
@@ -7,9 +5,9 @@ import {
   createModuleForm,
   parseModuleForm,
 } from '../../../lib/modules/moduleForm';
+import { createLocalization } from '../../support/localization';
 
-const t = createTranslator('en');
-const formatter = createFormatter({ language: 'en', regionCode: 'GB', uses24HourClock: true }, t);
+const { t, formatter } = createLocalization();
 
 const parseForm = (fields) =>
   parseModuleForm({ ...createModuleForm(null, formatter), label: 'Peak flow', ...fields }, '.');

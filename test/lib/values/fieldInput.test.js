@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 
-import { createTranslator } from '../../../i18n';
-import { createFormatter } from '../../../lib/createFormatter';
 import { parseFieldInput, parseFieldInputs, toFieldInput } from '../../../lib/values/fieldInput';
+import { createLocalization } from '../../support/localization';
 
-const formatter = createFormatter({ language: 'de' }, createTranslator('de'));
+const { formatter } = createLocalization('de');
 const createModule = (fieldType, fields) => ({ fieldType, min: null, max: null, ...fields });
 const weight = createModule('number', { min: 20, max: 300 });
 const duration = createModule('duration');

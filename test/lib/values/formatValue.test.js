@@ -1,9 +1,7 @@
-import { createTranslator } from '../../../i18n';
-import { createFormatter } from '../../../lib/createFormatter';
 import { formatValue } from '../../../lib/values/formatValue';
+import { createLocalization } from '../../support/localization';
 
-const t = createTranslator('de');
-const formatter = createFormatter({ language: 'de' }, t);
+const { t, formatter } = createLocalization('de');
 const options = [
   { code: 'head', label: 'Kopf' },
   { code: 'belly', label: 'Bauch', isArchived: true },
