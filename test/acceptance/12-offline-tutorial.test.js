@@ -4,13 +4,10 @@ import { pressButton } from '../support/controls';
 import { setConnected } from '../support/researchScreens';
 import { launchWithVideos, openTutorials } from '../support/tutorialScreens';
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
-
 test.each(['documentation', 'research'])(
   'an uncached tutorial opened offline in %s mode shows the message and its steps',
   async (mode) => {
+    jest.spyOn(console, 'warn').mockImplementation();
     const { services } = await launchWithVideos({ mode });
     services.researchServer.setOffline(true);
     await setConnected(services, false);

@@ -1,7 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { pressButton, pressControl } from './controls';
-import { renderApp } from './renderApp';
+import { flushTimers, renderApp } from './renderApp';
 
 export async function openEvaluationTab(services) {
   await renderApp({ services });
@@ -12,6 +10,7 @@ export async function openEvaluationTab(services) {
 export async function exportPdf({ shareSheet }) {
   const fileCount = shareSheet.sharedFiles.length;
   await pressButton('Export PDF');
-  await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(fileCount + 1));
+  await flushTimers();
+  expect(shareSheet.sharedFiles).toHaveLength(fileCount + 1);
   return shareSheet.sharedFiles.at(-1);
 }

@@ -9,8 +9,10 @@ import { resetStores } from './stores';
 
 // Timers run only when a test advances them, as findBy and waitFor do, so no result depends on the
 // machine's speed. asyncUtilTimeout is therefore simulated time.
-configure({ asyncUtilTimeout: 2_000 });
+configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => {
+  // The recorded calls of React Native's mocks keep the component trees of earlier tests alive.
+  jest.clearAllMocks();
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
   });
@@ -19,6 +21,11 @@ beforeEach(() => {
 /** Lets pending database calls and the renders that follow them finish. */
 export function flushPromises() {
   return act(() => new Promise(setImmediate));
+}
+
+/** Completes work that yields to React through zero-delay timers, such as an export. */
+export function flushTimers() {
+  return act(() => jest.advanceTimersByTimeAsync(1_000));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { pressButton, pressControl } from './controls';
-import { renderApp } from './renderApp';
+import { flushTimers, renderApp } from './renderApp';
 
 /** Launches an onboarded app and opens one row of the Settings tab. */
 export async function openSettingsRow(services, name) {
@@ -13,4 +13,5 @@ export async function exportThroughSettings() {
   await pressControl('tab', 'Settings');
   await pressButton(/^Export/);
   await pressButton('Export all data as CSV');
+  await flushTimers();
 }

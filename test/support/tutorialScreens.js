@@ -1,9 +1,8 @@
 import { createResearchServer } from '../../dev/fakes/researchServer';
 import { pressButton, pressControl } from './controls';
-import { createTestDiary } from './createTestDiary';
+import { createDiary } from './diary';
 import { renderApp } from './renderApp';
 import { giveConsent } from './research';
-import { seedOnboarding } from './seedOnboarding';
 
 export function createServerVideo({ id = 'first-entry', version = 'v1', ...overrides } = {}) {
   return {
@@ -24,7 +23,7 @@ export function createServerVideo({ id = 'first-entry', version = 'v1', ...overr
 export async function launchWithVideos({ mode = 'documentation', videos, languageCode } = {}) {
   const tutorials = [];
   const researchServer = createResearchServer({ tutorials });
-  const services = await createTestDiary({ researchServer, researchApi: researchServer.api });
+  const services = await createDiary({ researchServer, researchApi: researchServer.api });
   jest.spyOn(services.files, 'download');
 
   function publishVideos(nextVideos) {
@@ -34,7 +33,6 @@ export async function launchWithVideos({ mode = 'documentation', videos, languag
 
   publishVideos(videos ?? [createServerVideo()]);
   if (languageCode) services.locale.setLocale({ languageCode });
-  await seedOnboarding(services);
   if (mode === 'research') await giveConsent(services);
   await renderApp({ services });
   return { services, publishVideos };

@@ -23,10 +23,6 @@ function listRemoteThumbnailUrls() {
     .filter((uri) => uri?.startsWith('http'));
 }
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
-
 describe('documentation mode', () => {
   test('shows the shipped list and the steps without any request', async () => {
     const { services } = await launchWithVideos();
@@ -84,6 +80,7 @@ describe('research mode', () => {
   });
 
   test('a failed refresh leaves the shipped list', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     const { services } = await launchWithVideos({ mode: 'research' });
     services.researchServer.addFaults({ type: 'refuse', status: 500 });
 
@@ -94,6 +91,7 @@ describe('research mode', () => {
   });
 
   test('a malformed list is ignored', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     await launchWithVideos({ mode: 'research', videos: [{ ...NEW_VIDEO, title: {} }] });
 
     await openTutorials();
@@ -102,6 +100,7 @@ describe('research mode', () => {
   });
 
   test('a watched video that is newer than the app plays offline after a restart', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     const { services } = await launchWithVideos({ mode: 'research', videos: [NEW_VIDEO] });
     await openTutorials();
     await playTutorial(/^Making a backup/);
@@ -117,6 +116,7 @@ describe('research mode', () => {
 });
 
 test('a damaged cached list leaves the shipped list', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const { services } = await launchWithVideos();
   await services.files.writeText('videos', 'list-en.json', '[{"id":');
 

@@ -25,10 +25,6 @@ async function listVideoFiles({ files }) {
   return (await files.list('videos')).filter((name) => name.endsWith('.mp4'));
 }
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
-
 test('a watched video plays again offline after a restart, without a request', async () => {
   const { services } = await launchWithVideos();
   await openTutorials();
@@ -62,6 +58,7 @@ test('Try again plays the video after reconnecting', async () => {
 test.each([{ type: 'refuse', status: 503 }, { type: 'loseRequest' }])(
   'the server fault $type is not reported as offline',
   async (fault) => {
+    jest.spyOn(console, 'warn').mockImplementation();
     const { services } = await launchWithVideos();
     services.researchServer.addFaults(fault);
     await openTutorials();
@@ -83,6 +80,7 @@ test('a video that the server does not list is reported as unavailable', async (
 });
 
 test('a full disk is reported as a failed download', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const { services } = await launchWithVideos();
   await openTutorials();
   services.files.failWrites();
@@ -93,6 +91,7 @@ test('a full disk is reported as a failed download', async () => {
 });
 
 test('a connection lost during the download is reported as offline', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const { services } = await launchWithVideos();
   services.files.download.mockImplementationOnce(async () => {
     services.connectivity.setConnected(false);
@@ -121,6 +120,7 @@ test('a second press during loading starts no second download', async () => {
 });
 
 test('a file that cannot be played is downloaded again on retry', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const { services } = await launchWithVideos();
   await openTutorials();
   await playTutorial();
