@@ -10,7 +10,7 @@ const {
 // iOS prints a CSS pixel as 0.8 pt, and Chromium as 0.75 pt.
 const IOS_SCALE = 0.8 / 0.75;
 const GERMAN_FILLER = 'Schilddrüsenunterfunktionsbeschwerden am frühen Morgen ';
-const FOOTNOTE_ENDS = { en: 'never count as episode-free.', de: 'zählen nie als episodenfrei.' };
+const FOOTNOTE_ENDS = { en: 'they end a free run.', de: 'unterbrechen die Zeit ohne Episode.' };
 
 const FIT_CASES = [
   { name: 'long German words', filler: GERMAN_FILLER, language: 'de' },
