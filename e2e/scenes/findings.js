@@ -12,7 +12,7 @@ const findings = {
       await app.press('common.cancel');
       await app.openTab('Findings');
       await app.click('button', /CRP 12/);
-      await app.chooseFiles('findings.photos.choose', [PHOTO_PATH, PHOTO_PATH]);
+      await app.chooseFiles('findings.photos.choose', PHOTO_PATH);
       await app.waitForText('findings.photos.count', { count: 2, max: 5 });
     },
     'photo-viewer': (app) => app.press('findings.photos.photo', { number: 1, total: 2 }),
