@@ -14,6 +14,7 @@ const DOCUMENT_RULES = [
   'region',
   'scrollable-region-focusable',
 ];
+const RETRY_DELAY_MILLISECONDS = 500;
 const CONTRAST_OPTIONS = { runOnly: ['color-contrast'] };
 const FULL_OPTIONS = {
   rules: Object.fromEntries(DOCUMENT_RULES.map((ruleId) => [ruleId, { enabled: false }])),
@@ -30,7 +31,13 @@ async function listViolations(page, axeOptions) {
   );
 }
 
-const listLayoutFaults = (page) => page.evaluate(findLayoutFaults, Object.keys(de));
+/** Sliders and charts take their width from onLayout, which can lag behind a resize. */
+async function listLayoutFaults(page, retryCount = 3) {
+  const faults = await page.evaluate(findLayoutFaults, Object.keys(de));
+  if (faults.length === 0 || retryCount === 0) return faults;
+  await page.waitForTimeout(RETRY_DELAY_MILLISECONDS);
+  return listLayoutFaults(page, retryCount - 1);
+}
 
 /** Leaves the page in the other color scheme, which saves a switch for each scene. */
 async function listFaults(app) {

@@ -7,7 +7,8 @@ function findLayoutFaults(sectionNames) {
     `\\b(${sectionNames.join('|')})\\.[a-zA-Z]{2,}|\\{\\{|undefined`,
   );
 
-  const describe = (element) => element.ariaLabel ?? element.textContent.slice(0, 50);
+  const describe = (element) =>
+    element.ariaLabel || element.textContent.slice(0, 50) || element.outerHTML;
   const isScrollView = (element) => getComputedStyle(element).overflowX === 'auto';
 
   function showsRawKey(element) {
