@@ -19,5 +19,9 @@ for (const platform of ['ios', 'android']) {
   assert.equal(bundle.toString('hex', 0, 8), HERMES_MAGIC_NUMBER, `${bundleName} is not bytecode`);
   assert.ok(sources.includes('/app/App.js'), `sources of ${bundleName} lack /app/App.js`);
   assert.deepEqual(developmentSources, [], `${bundleName} contains development sources`);
+  assert.ok(
+    !sources.some((source) => source.includes('/zod/v4/locales/')),
+    `${bundleName} contains zod's locales; import 'zod/v3' instead of 'zod'`,
+  );
   console.log(`${platform}: ${sources.length} modules, ${(bundle.length / 1e6).toFixed(1)} MB`);
 }
