@@ -1,14 +1,13 @@
 const Papa = require('papaparse');
 
-const { expect, openPreview, receiveSharedFile, test } = require('./support/preview');
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getRadio(page, name) {
-  return page.getByRole('radio', { name, exact: true });
-}
+const {
+  expect,
+  getButton,
+  getRadio,
+  openPreview,
+  receiveSharedFile,
+  test,
+} = require('./support/preview');
 
 async function continueFrom(page, headingName) {
   await expect(page.getByRole('heading', { name: headingName })).toBeVisible();

@@ -1,33 +1,36 @@
-const { test, expect, openPreview, pressDialogButton } = require('./support/preview');
+const {
+  test,
+  expect,
+  getButton,
+  getRadio,
+  openPreview,
+  pressDialogButton,
+} = require('./support/preview');
 const { readParticipant } = require('./support/researchDatabase');
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function acceptConsent(page) {
   await page.getByRole('checkbox', { name: /^I have read this/ }).click();
-  await clickButton(page, 'Accept');
+  await getButton(page, 'Accept').click();
 }
 
 async function onboardWithResearch(page) {
   await openPreview(page);
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
   await page.getByRole('radio', { name: /^Documentation \+ research/ }).click();
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Year of birth: Not given');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Year of birth: Not given').click();
   await page.getByRole('radio', { name: '1980–1989' }).click();
   await acceptConsent(page);
-  await clickButton(page, 'Skip');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Skip').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('tab', { name: 'Diary' })).toBeVisible();
 }
 
 async function saveTodayWithPain(page, pain) {
-  await clickButton(page, 'New entry');
-  await page.getByRole('radio', { name: `Pain ${pain}`, exact: true }).click();
-  await clickButton(page, 'Save');
+  await getButton(page, 'New entry').click();
+  await getRadio(page, `Pain ${pain}`).click();
+  await getButton(page, 'Save').click();
 }
 
 async function openResearchScreen(page) {
@@ -69,7 +72,7 @@ test('Withdraw empties PostgreSQL and keeps the diary', async ({ page }) => {
   await expect(page.getByLabel('Sent: 1')).toBeVisible();
   const participantNumber = await readParticipantNumber(page);
 
-  await clickButton(page, 'Withdraw');
+  await getButton(page, 'Withdraw').click();
   await pressDialogButton(page, 'Withdraw');
 
   await expect(page.getByRole('heading', { name: 'Documentation only' })).toBeVisible();
@@ -77,7 +80,7 @@ test('Withdraw empties PostgreSQL and keeps the diary', async ({ page }) => {
     .poll(() => readParticipant(participantNumber))
     .toEqual({ isWithdrawn: true, birthYearRange: null, records: [] });
 
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Diary' }).click();
   await expect(page.getByText('1-day streak')).toBeVisible();
 });
@@ -85,7 +88,7 @@ test('Withdraw empties PostgreSQL and keeps the diary', async ({ page }) => {
 test('the server accepts every record of the demo diary', async ({ page }) => {
   await openPreview(page, { scenario: 'demo' });
   await openResearchScreen(page);
-  await clickButton(page, 'Read about taking part');
+  await getButton(page, 'Read about taking part').click();
   await page.getByRole('checkbox', { name: /^Also share my condition/ }).click();
   await page.getByRole('checkbox', { name: /^Also share what I have recorded/ }).click();
   const [recordCount] = (await page.getByText(/entries and findings\./).textContent()).match(/\d+/);

@@ -23,8 +23,16 @@ async function openPreview(page, { now = '2027-01-14T10:00:00+01:00', ...paramet
   await page.goto(`/?${new URLSearchParams({ apiUrl: API_URL, ...parameters })}`);
 }
 
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getRadio(page, name) {
+  return page.getByRole('radio', { name, exact: true });
+}
+
 function pressDialogButton(page, name) {
-  return page.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
+  return getButton(page.getByTestId('dialog'), name).click();
 }
 
 /** Confirms value, as YYYY-MM-DD or HH:mm, in the open date or time picker. */
@@ -50,6 +58,8 @@ module.exports = {
   test,
   expect,
   openPreview,
+  getButton,
+  getRadio,
   pressDialogButton,
   pickDateTime,
   receiveSharedFile,
