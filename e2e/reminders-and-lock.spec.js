@@ -11,6 +11,7 @@ test("a reminder arrives at its time and opens today's entry", async ({ page }) 
   await page.getByRole('button', { name: 'Add a reminder' }).click();
   await pickDateTime(page, '20:00');
   await expect(page.getByText('Next: today at 20:00')).toBeVisible();
+  await page.waitForFunction(() => window.okapiServices.notifier.schedules.size === 1);
 
   await page.clock.setSystemTime(new Date('2027-01-14T19:59:00+01:00'));
   await page.clock.fastForward('01:00');
