@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BooleanField } from './BooleanField';
@@ -33,13 +34,17 @@ const FIELDS_BY_TYPE = {
 export function ModuleField({ module, input = null, error, hint, onChange, onBlur }) {
   const { t } = useTranslation();
   const Field = FIELDS_BY_TYPE[module.fieldType];
+  const changeInput = useCallback(
+    (nextInput) => onChange(module.id, nextInput),
+    [onChange, module.id],
+  );
   return (
     <Field
       module={module}
       input={input}
       hint={hint}
       errorMessage={error && t(`values.errors.${error.code}`, error)}
-      onChange={(nextInput) => onChange(module.id, nextInput)}
+      onChange={changeInput}
       onBlur={onBlur}
     />
   );

@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,10 +18,16 @@ export function ScaleField({ module, input, hint, errorMessage, onChange }) {
   const isAnswered = input !== null;
   const fillColor = isAnswered ? colors.red : 'transparent';
 
-  function selectValue(value) {
-    if (value === input) return;
-    haptics.signalSelection();
-    onChange(value);
+  const selectValue = useCallback(
+    (value) => {
+      haptics.signalSelection();
+      onChange(value);
+    },
+    [haptics, onChange],
+  );
+
+  function slideToValue(value) {
+    if (value !== input) selectValue(value);
   }
 
   const answer = isAnswered ? (
@@ -53,9 +60,9 @@ export function ScaleField({ module, input, hint, errorMessage, onChange }) {
             minimumTrackTintColor={fillColor}
             maximumTrackTintColor="transparent"
             thumbTintColor={fillColor}
-            onValueChange={selectValue}
+            onValueChange={slideToValue}
             // A touch at 0 on an unanswered slider changes no value and only completes.
-            onSlidingComplete={selectValue}
+            onSlidingComplete={slideToValue}
             style={styles.slider}
           />
         </View>

@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCALE_RANGE } from '../../constants/moduleCatalog';
@@ -9,37 +10,51 @@ import { Touchable } from '../ui/Touchable';
 
 const NUMBERS = range(SCALE_RANGE.min, SCALE_RANGE.max + 1);
 
-/** The tappable numbers and the end labels under a slider. Large text wraps them into two rows. */
-export function ScaleNumbers({ module, value, onChange }) {
+/** Memoized, so that a tap renders two of the eleven numbers. */
+const ScaleNumber = memo(function ScaleNumber({ number, label, hint, isSelected, onSelect }) {
   const { colors, isLargeText } = useTheme();
   const selectedColor = isLargeText ? 'onPrimary' : 'red';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      accessibilityHint={hint}
+      onPress={() => !isSelected && onSelect(number)}
+      style={[
+        isLargeText ? styles.largeTarget : styles.target,
+        isLargeText && {
+          backgroundColor: isSelected ? colors.primary : colors.input,
+          borderColor: colors.card,
+        },
+      ]}
+    >
+      <Text
+        color={isSelected ? selectedColor : 'text'}
+        style={[styles.number, isSelected && styles.selectedNumber]}
+      >
+        {number}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** The tappable numbers and the end labels under a slider. Large text wraps them into two rows. */
+export function ScaleNumbers({ module, value, onChange }) {
+  const { isLargeText } = useTheme();
   const endLabels = { [SCALE_RANGE.min]: module.lowLabel, [SCALE_RANGE.max]: module.highLabel };
   return (
     <>
       <View role="radiogroup" aria-label={module.label} style={styles.numbers}>
         {NUMBERS.map((number) => (
-          <Touchable
+          <ScaleNumber
             key={number}
-            role="radio"
-            aria-label={`${module.label} ${number}`}
-            aria-checked={number === value}
-            accessibilityHint={endLabels[number]}
-            onPress={() => onChange(number)}
-            style={[
-              isLargeText ? styles.largeTarget : styles.target,
-              isLargeText && {
-                backgroundColor: number === value ? colors.primary : colors.input,
-                borderColor: colors.card,
-              },
-            ]}
-          >
-            <Text
-              color={number === value ? selectedColor : 'text'}
-              style={[styles.number, number === value && styles.selectedNumber]}
-            >
-              {number}
-            </Text>
-          </Touchable>
+            number={number}
+            label={`${module.label} ${number}`}
+            hint={endLabels[number]}
+            isSelected={number === value}
+            onSelect={onChange}
+          />
         ))}
       </View>
       <View aria-hidden style={[styles.endLabels, !isLargeText && styles.endLabelRow]}>
