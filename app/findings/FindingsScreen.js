@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { FloatingButton } from '../../components/ui/FloatingButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { FINDING_TYPES } from '../../constants/findingTypes';
+import { FLOATING_BUTTON_CLEARANCE } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { listFindingsPage } from '../../db/findings';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -35,7 +36,7 @@ function NoFindings({ onAdd }) {
 function NoMatches({ type, onShowAll }) {
   const { t } = useTranslation();
   return (
-    <ScrollContent>
+    <ScrollContent contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}>
       <EmptyState
         {...FINDING_TYPES[type]}
         title={t(`findings.noMatch.${type}`)}

@@ -21,7 +21,9 @@ export const HistoryRow = memo(function HistoryRow({ day, modules, today, onOpen
   const isDraft = day.status === 'draft';
   const { note } = day.entry ?? day.draft;
   const values = getDayValues(day, modules, formatter);
-  const summaries = summarizeValues(modules, values, formatter, t);
+  // The badge already says that it is an episode day.
+  const listedModules = modules.filter(({ key }) => key !== 'episode' || !day.isEpisodeDay);
+  const summaries = summarizeValues(listedModules, values, formatter, t);
   const dayName = formatDayName(day.date, today, formatter, t);
   const spokenParts = [
     `${dayName}, ${formatter.formatDate(day.date, 'medium')}`,

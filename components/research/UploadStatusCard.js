@@ -22,7 +22,7 @@ export function UploadStatusCard({ uploadStatus, lastError, onAction }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const reason = lastError?.startsWith('HTTP')
-    ? t('research.reasons.refused', { lastError })
+    ? t('research.reasons.refused')
     : t('research.reasons.noResponse');
 
   return (

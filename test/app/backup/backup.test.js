@@ -110,7 +110,7 @@ test('a backup shows progress, and cancelling it leaves no file', async () => {
   });
   await fillPasswords();
   await pressButton('Save backup to a folder');
-  const progressBar = await screen.findByRole('progressbar', { name: 'Working on the password' });
+  const progressBar = await screen.findByRole('progressbar', { name: 'Processing the password' });
   expect(progressBar).toHaveAccessibilityValue({ now: 40 });
 
   await pressButton('Cancel');
