@@ -23,7 +23,7 @@ export function CheckboxRow({ label, description, isChecked, onChange }) {
         <Checkbox
           value={isChecked}
           color={isChecked ? colors.primary : colors.inputBorder}
-          style={[styles.box, !isChecked && { backgroundColor: colors.input }]}
+          style={styles.box}
         />
       </View>
       <View style={styles.texts}>

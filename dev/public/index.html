@@ -54,6 +54,10 @@
           left: 20px;
         }
       }
+      /* expo-checkbox fills an unchecked box with white only in a browser. */
+      input[type='checkbox']:not([role], :checked) + div {
+        background-color: transparent;
+      }
       /* A phone does not outline the focused input. */
       :is(input, textarea):focus,
       [data-testid='dialog'] :focus {
