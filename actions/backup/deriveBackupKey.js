@@ -1,6 +1,7 @@
 /**
  * @callback ProgressListener
  * @param {{step: 'key' | 'rows' | 'photos' | 'check' | 'read' | 'replace', fraction: number}} progress
+ * @returns {Promise<void> | void} A pause, which a loop without native calls must await.
  */
 
 /**

@@ -38,7 +38,7 @@ export async function readBackupHeader(services, uri) {
  * @param {object} [listeners]
  * @param {(page: import('../../db/tableRows').RowPage) => Promise<void>} [listeners.onRowPage]
  * @param {(fileName: string) => Promise<object>} [listeners.openPhotoWriter]
- * @param {(fraction: number) => void} [listeners.onFraction]
+ * @param {(fraction: number) => Promise<void> | void} [listeners.onFraction] Awaited per record.
  * @returns {Promise<import('../../lib/backup/payloads').BackupManifest>}
  */
 export async function readBackup(services, { uri, key }, listeners = {}) {
@@ -48,7 +48,7 @@ export async function readBackup(services, { uri, key }, listeners = {}) {
 
     async function readNextRecord() {
       const record = await readRecord(key);
-      onFraction?.(getReadFraction());
+      await onFraction?.(getReadFraction());
       return record;
     }
 

@@ -1,5 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
+
+import { useProgressState } from '../../hooks/useProgressState';
 
 class CancellationError extends Error {}
 
@@ -8,7 +10,7 @@ class CancellationError extends Error {}
  * so the task undoes its work as it does after any failure.
  */
 export function useProgress() {
-  const [progress, setProgress] = useState(null);
+  const [progress, setProgress] = useProgressState();
   const isCancelledRef = useRef(false);
 
   function cancelTask() {
@@ -27,9 +29,11 @@ export function useProgress() {
       if (isCancelledRef.current) throw new CancellationError();
       // A task reports thousands of times; the bar shows whole percents.
       const roundedFraction = Math.floor(fraction * 100) / 100;
-      if (step === shownProgress.step && roundedFraction === shownProgress.fraction) return;
+      if (step === shownProgress.step && roundedFraction === shownProgress.fraction) {
+        return undefined;
+      }
       shownProgress = { step, fraction: roundedFraction };
-      setProgress(shownProgress);
+      return setProgress(shownProgress);
     }
 
     try {
