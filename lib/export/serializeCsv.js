@@ -1,16 +1,19 @@
-import Papa from 'papaparse';
+import { csvFormatRow } from 'd3-dsv';
 
 // Without it, Excel reads UTF-8 in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-// papaparse's default pattern does not match a formula that contains a newline.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
-const CELLS_PER_BATCH = 25_000;
+const CELLS_PER_BATCH = 50_000;
 
 /** Text that a spreadsheet would evaluate gets a leading apostrophe; a number stays as it is. */
-function serializeRows(rows) {
-  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+function escapeFormula(cell) {
+  return typeof cell === 'string' && FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
+}
+
+function serializeRow(cells) {
+  return `${csvFormatRow(cells.map(escapeFormula))}\r\n`;
 }
 
 /**
@@ -20,10 +23,10 @@ function serializeRows(rows) {
  */
 export async function serializeCsv({ header, records, toRow }, onBatch) {
   const batchRowCount = Math.ceil(CELLS_PER_BATCH / header.length);
-  const parts = [BYTE_ORDER_MARK, serializeRows([header])];
-  for (let index = 0; index < records.length; index += batchRowCount) {
-    if (index > 0) await onBatch?.(index);
-    parts.push(serializeRows(records.slice(index, index + batchRowCount).map(toRow)));
+  const lines = [serializeRow(header)];
+  for (let index = 0; index < records.length; index += 1) {
+    if (index > 0 && index % batchRowCount === 0) await onBatch?.(index);
+    lines.push(serializeRow(toRow(records[index])));
   }
-  return parts.join('');
+  return BYTE_ORDER_MARK + lines.join('');
 }

@@ -40,7 +40,7 @@ test('any text that is not a formula is identical after parsing', async () => {
 });
 
 describe('a table of several batches', () => {
-  const rows = range(1001).map((rowIndex) => Array(50).fill(rowIndex));
+  const rows = range(2001).map((rowIndex) => Array(50).fill(rowIndex));
   const table = createTable(range(50).map(String), rows);
 
   test('has each row once, in order', async () => {
@@ -55,6 +55,6 @@ describe('a table of several batches', () => {
 
     await serializeCsv(table, onBatch);
 
-    expect(onBatch.mock.calls).toEqual([[500], [1000]]);
+    expect(onBatch.mock.calls).toEqual([[1000], [2000]]);
   });
 });
