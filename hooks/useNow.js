@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { getCurrentTimestamp } from '../lib/timestamps';
@@ -10,14 +10,17 @@ const POLL_INTERVAL_MILLISECONDS = 250;
 /** Returns the current timestamp, and renders again each second while the screen is focused. */
 export function useNow() {
   const { clock } = useServices();
-  const isFocused = useIsFocused();
   const [now, setNow] = useState(() => getCurrentTimestamp(clock));
 
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    const timer = setInterval(() => setNow(getCurrentTimestamp(clock)), POLL_INTERVAL_MILLISECONDS);
-    return () => clearInterval(timer);
-  }, [clock, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(
+        () => setNow(getCurrentTimestamp(clock)),
+        POLL_INTERVAL_MILLISECONDS,
+      );
+      return () => clearInterval(timer);
+    }, [clock]),
+  );
 
   return now;
 }

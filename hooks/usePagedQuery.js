@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { reuseEqualMembers } from '../lib/reuseEqualMembers';
-import { useReloadOnCommit } from './useReloadOnCommit';
+import { useReloadEffect } from './useReloadEffect';
 
 const PAGE_SIZE = 20;
 
@@ -51,7 +51,7 @@ export function usePagedQuery(loadPage, parameters = {}) {
 
   const reload = useCallback(() => loadItems(false), [loadItems]);
   const loadMore = useCallback(() => loadItems(true), [loadItems]);
-  useReloadOnCommit(reload, useIsFocused());
+  useFocusEffect(useReloadEffect(reload));
 
   const isLoading = result?.key !== key;
   const { items, error } = isLoading ? {} : result;

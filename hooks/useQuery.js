@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { reuseEqualMembers } from '../lib/reuseEqualMembers';
-import { useReloadOnCommit } from './useReloadOnCommit';
+import { useReloadEffect } from './useReloadEffect';
 
 // Each hook here runs load(connection, parameters). load must be a module-level function, and
 // parameters a JSON value, which is compared by content.
@@ -46,14 +46,15 @@ function useManualQuery(load, parameters) {
 /** Stays current while its screen is focused. @returns {Query} */
 export function useQuery(load, parameters) {
   const query = useManualQuery(load, parameters);
-  useReloadOnCommit(query.reload, useIsFocused());
+  useFocusEffect(useReloadEffect(query.reload));
   return query;
 }
 
 /** Stays current all the time, for components outside a screen. @returns {Query} */
 export function useLiveQuery(load, parameters) {
   const query = useManualQuery(load, parameters);
-  useReloadOnCommit(query.reload, true);
+  const reloadEffect = useReloadEffect(query.reload);
+  useEffect(() => reloadEffect(), [reloadEffect]);
   return query;
 }
 

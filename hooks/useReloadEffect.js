@@ -1,18 +1,16 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 
 /**
- * While isActive, calls reload whenever its identity changes and after each commit. On becoming
- * active again, calls it only if a commit happened in between.
+ * Returns an effect that calls reload at its start and after each commit. A restart of the effect
+ * calls it only if reload has changed or a commit happened in between.
  */
-export function useReloadOnCommit(reload, isActive) {
+export function useReloadEffect(reload) {
   const { database } = useServices();
   const lastCallRef = useRef(null);
 
-  useEffect(() => {
-    if (!isActive) return undefined;
-
+  return useCallback(() => {
     function reloadIfStale() {
       const commitCount = database.getCommitCount();
       const lastCall = lastCallRef.current;
@@ -23,5 +21,5 @@ export function useReloadOnCommit(reload, isActive) {
 
     reloadIfStale();
     return database.subscribe(reloadIfStale);
-  }, [database, reload, isActive]);
+  }, [database, reload]);
 }
