@@ -35,6 +35,22 @@ export async function listEntries(connection, { startDate, endDate }) {
   return rows.map(toEntry);
 }
 
+/**
+ * Lists the saved entries of the inclusive date range with only the answers to moduleKeys.
+ * @returns {Promise<Pick<Entry, 'date' | 'values'>[]>}
+ */
+export async function listEntryAnswers(connection, { startDate, endDate }, moduleKeys) {
+  const rows = await connection.getAllAsync(
+    `SELECT date,
+       (SELECT json_group_object(module_id, json(value)) FROM entry_values
+        WHERE entry_id = entries.id AND module_id IN
+          (SELECT id FROM modules WHERE key IN (SELECT value FROM json_each(?)))) AS "values"
+     FROM entries WHERE date BETWEEN ? AND ? ORDER BY date`,
+    [JSON.stringify(moduleKeys), startDate, endDate],
+  );
+  return rows.map(toEntry);
+}
+
 /** @returns {Promise<Entry | null>} */
 export async function getEntry(connection, date) {
   const row = await connection.getFirstAsync(`${SELECT_ENTRIES} WHERE date = ?`, [date]);

@@ -4,10 +4,23 @@ import { replaceFindingChildren } from './findingChildren';
 
 /** @typedef {import('../lib/findings/createFinding').Finding} Finding */
 
+const SPAN_COLUMNS = `type, start_at AS startAt, end_at AS endAt, is_ongoing AS isOngoing,
+  episode_count AS episodeCount,
+  (SELECT count(*) FROM doses WHERE finding_id = findings.id) AS doseCount`;
+
+// ?1 is the first date of the range, and ?2 the date after its last. Each branch is one index
+// range, whereas an OR of the three conditions scans every earlier finding.
+const TOUCHES_RANGE = `rowid IN (
+  SELECT rowid FROM findings WHERE start_at >= ?1 AND start_at < ?2
+  UNION ALL
+  SELECT rowid FROM findings INDEXED BY findings_by_end WHERE end_date >= ?1 AND start_at < ?1
+  UNION ALL
+  SELECT rowid FROM findings WHERE is_ongoing = 1 AND start_at < ?2
+)`;
+
 // The children are aggregated in SQL, so a list costs one query and one row per finding.
 const SELECT_FINDINGS = `
-  SELECT id, type, title, description, start_at AS startAt, end_at AS endAt,
-    is_ongoing AS isOngoing, severity, episode_count AS episodeCount,
+  SELECT id, title, description, severity, ${SPAN_COLUMNS},
     created_at AS createdAt, updated_at AS updatedAt,
     (SELECT json_group_object(module_id, json(value))
      FROM finding_values WHERE finding_id = findings.id) AS "values",
@@ -15,8 +28,7 @@ const SELECT_FINDINGS = `
        'value', value, 'unit', unit, 'refLow', ref_low, 'refHigh', ref_high) ORDER BY position)
      FROM lab_values WHERE finding_id = findings.id) AS labValues,
     (SELECT json_group_array(json_object('id', id, 'fileName', file_name) ORDER BY position)
-     FROM attachments WHERE finding_id = findings.id) AS attachments,
-    (SELECT count(*) FROM doses WHERE finding_id = findings.id) AS doseCount
+     FROM attachments WHERE finding_id = findings.id) AS attachments
   FROM findings`;
 
 /**
@@ -47,19 +59,23 @@ export function listFindings(connection) {
 
 /** Lists the findings that touch the inclusive date range, oldest first. */
 export function listFindingsInRange(connection, { startDate, endDate }) {
-  // One index range per branch. An OR of the three conditions scans every earlier finding.
-  return queryFindings(
-    connection,
-    `WHERE rowid IN (
-       SELECT rowid FROM findings WHERE start_at >= ?1 AND start_at < ?2
-       UNION ALL
-       SELECT rowid FROM findings INDEXED BY findings_by_end WHERE end_date >= ?1 AND start_at < ?1
-       UNION ALL
-       SELECT rowid FROM findings WHERE is_ongoing = 1 AND start_at < ?2
-     )
-     ORDER BY start_at, id`,
+  return queryFindings(connection, `WHERE ${TOUCHES_RANGE} ORDER BY start_at, id`, [
+    startDate,
+    addDays(endDate, 1),
+  ]);
+}
+
+/**
+ * Lists the episodes that touch the inclusive date range, with only their times and counts.
+ * @returns {Promise<Pick<Finding, 'type' | 'startAt' | 'endAt' | 'isOngoing' | 'episodeCount' | 'doseCount'>[]>}
+ */
+export async function listEpisodeSpans(connection, { startDate, endDate }) {
+  // The unary plus keeps SQLite from scanning every episode through findings_by_type.
+  const rows = await connection.getAllAsync(
+    `SELECT ${SPAN_COLUMNS} FROM findings WHERE ${TOUCHES_RANGE} AND +type = 'episode'`,
     [startDate, addDays(endDate, 1)],
   );
+  return rows.map((row) => ({ ...row, isOngoing: row.isOngoing === 1 }));
 }
 
 /**

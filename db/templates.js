@@ -1,6 +1,4 @@
-import { sort } from 'd3-array';
-
-import { listModules, MODULE_COLUMNS, toModule } from './modules';
+import { MODULE_COLUMNS, toModule } from './modules';
 
 /**
  * @typedef {object} Template
@@ -55,12 +53,11 @@ export async function insertTemplate(connection, { id, scope, moduleIds, created
 
 /** Lists the modules in the order of the current templates, and the archived ones last. */
 export async function listOrderedModules(connection) {
-  const templates = [
-    await getCurrentTemplate(connection, 'daily'),
-    await getCurrentTemplate(connection, 'episode'),
-  ];
-  const activeIds = templates.flatMap((template) => template?.modules ?? []).map(({ id }) => id);
-  return sort(await listModules(connection), ({ id }) =>
-    activeIds.includes(id) ? activeIds.indexOf(id) : activeIds.length,
+  const rows = await connection.getAllAsync(
+    `SELECT ${MODULE_COLUMNS}
+     FROM modules LEFT JOIN template_modules ON module_id = modules.id AND template_version_id =
+       (SELECT id FROM template_versions WHERE scope = modules.scope ORDER BY version DESC LIMIT 1)
+     ORDER BY position IS NULL, modules.scope, position, modules.rowid`,
   );
+  return rows.map(toModule);
 }

@@ -1,13 +1,12 @@
 import { extent } from 'd3-array';
 
 import { MAX_DATE } from '../../constants/dates';
-import { MODULE_CATALOG } from '../../constants/moduleCatalog';
 import { getLatestEntryRun, listDiaryDates } from '../../db/diaryDays';
 import { listEntries } from '../../db/entries';
 import { listDrafts } from '../../db/entryDrafts';
-import { listFindingsInRange } from '../../db/findings';
-import { listModules } from '../../db/modules';
+import { listEpisodeSpans } from '../../db/findings';
 import { listOrderedModules } from '../../db/templates';
+import { awaitProperties } from '../../lib/awaitProperties';
 import { getTrailingDays } from '../../lib/dateRanges';
 import { countDaysBetween, getMonthEnd, listDates } from '../../lib/dates';
 import { calculateStreak } from '../../lib/diary/calculateStreak';
@@ -23,33 +22,39 @@ async function listDailyModules(connection) {
   return modules.filter((module) => module.scope === 'daily');
 }
 
-/** Returns a DiaryDay with isEpisodeDay for each of dates, which must not be empty. */
-async function listDays(connection, dates, modules, today) {
+/** Loads the daily modules, and a DiaryDay with isEpisodeDay for each of dates, one at least. */
+async function loadDays(connection, dates, today) {
   const [startDate, endDate] = extent(dates);
   const range = { startDate, endDate };
-  const entries = await listEntries(connection, range);
-  const drafts = await listDrafts(connection, range);
-  const findings = await listFindingsInRange(connection, range);
+  const { modules, entries, drafts, findings } = await awaitProperties({
+    modules: listDailyModules(connection),
+    entries: listEntries(connection, range),
+    drafts: listDrafts(connection, range),
+    findings: listEpisodeSpans(connection, range),
+  });
 
   const period = createPeriod({ entries, findings }, range, `${today}T00:00:00Z`);
-  const catalogModules = modules.map((module) => ({ ...MODULE_CATALOG[module.key], ...module }));
-  const dayStates = listDayStates(period, catalogModules);
-
-  return buildDiaryDays(dates, entries, drafts).map((day) => ({
+  const dayStates = listDayStates(period, modules);
+  const days = buildDiaryDays(dates, entries, drafts).map((day) => ({
     ...day,
     isEpisodeDay: dayStates[countDaysBetween(startDate, day.date)] === 'episode',
   }));
+  return { modules, days };
 }
 
 /** Loads the seven days that end today, the streak and the daily modules. */
 export async function loadHomeSummary(connection, { today }) {
   const range = getTrailingDays(WEEK_STRIP_DAY_COUNT, today);
-  const entries = await listEntries(connection, range);
-  const drafts = await listDrafts(connection, range);
+  const { modules, entries, drafts, latestRun } = await awaitProperties({
+    modules: listDailyModules(connection),
+    entries: listEntries(connection, range),
+    drafts: listDrafts(connection, range),
+    latestRun: getLatestEntryRun(connection, today),
+  });
   return {
     week: buildDiaryDays(listDates(range.startDate, today), entries, drafts),
-    streak: calculateStreak(await getLatestEntryRun(connection, today), today),
-    modules: await listDailyModules(connection),
+    streak: calculateStreak(latestRun, today),
+    modules,
   };
 }
 
@@ -58,12 +63,12 @@ export async function loadHistoryPage(connection, { today, after, limit }) {
   // There is no upper bound: after westward travel an entry can be later than today.
   const dates = await listDiaryDates(connection, { beforeDate: after?.date ?? MAX_DATE, limit });
   if (dates.length === 0) return [];
-  return listDays(connection, dates, await listModules(connection), today);
+  const { days } = await loadDays(connection, dates, today);
+  return days;
 }
 
 /** Loads every day of a month, with or without a record, and the daily modules. */
 export async function loadCalendarMonth(connection, { monthStart, today }) {
-  const modules = await listDailyModules(connection);
   const dates = listDates(monthStart, getMonthEnd(monthStart));
-  return { monthStart, modules, days: await listDays(connection, dates, modules, today) };
+  return { monthStart, ...(await loadDays(connection, dates, today)) };
 }

@@ -1,22 +1,27 @@
 import { countDosesByMedicine } from '../../db/doses';
-import { listEntries } from '../../db/entries';
+import { listEntries, listEntryAnswers } from '../../db/entries';
 import { listDrafts } from '../../db/entryDrafts';
-import { listFindingsInRange } from '../../db/findings';
+import { listEpisodeSpans, listFindingsInRange } from '../../db/findings';
 import { listMedicines } from '../../db/medicines';
 import { listOrderedModules } from '../../db/templates';
+import { awaitProperties } from '../../lib/awaitProperties';
 import { getPrecedingRange } from '../../lib/dateRanges';
+import { EPISODE_MODULE_KEYS } from '../../lib/evaluation/dayStates';
 
-/** Reads the records that the evaluation of range needs, which include the preceding range. */
-export async function loadRecords(connection, range) {
-  const bothRanges = { startDate: getPrecedingRange(range).startDate, endDate: range.endDate };
-  const drafts = await listDrafts(connection, range);
-  return {
+/** @returns {Promise<import('../../lib/evaluation/evaluateRecords').Records>} */
+export function loadRecords(connection, range) {
+  const precedingRange = getPrecedingRange(range);
+  return awaitProperties({
     range,
-    modules: await listOrderedModules(connection),
-    entries: await listEntries(connection, bothRanges),
-    findings: await listFindingsInRange(connection, bothRanges),
-    draftDates: drafts.map((draft) => draft.date),
-    medicines: await listMedicines(connection),
-    doseCounts: await countDosesByMedicine(connection, range),
-  };
+    modules: listOrderedModules(connection),
+    entries: listEntries(connection, range),
+    findings: listFindingsInRange(connection, range),
+    preceding: awaitProperties({
+      entries: listEntryAnswers(connection, precedingRange, EPISODE_MODULE_KEYS),
+      findings: listEpisodeSpans(connection, precedingRange),
+    }),
+    drafts: listDrafts(connection, range),
+    medicines: listMedicines(connection),
+    doseCounts: countDosesByMedicine(connection, range),
+  });
 }

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { loadRecords } from '../../actions/evaluation/loadRecords';
@@ -21,5 +22,10 @@ export function useEvaluation(range) {
     () => records && evaluateRecords(records, getCurrentTimestamp(clock), t),
     [records, clock, t],
   );
-  return { ...query, data: evaluation };
+
+  // The cards render in a later, interruptible pass, so that they and evaluateRecords do not block
+  // input in one task.
+  const deferredEvaluation = useDeferredValue(evaluation);
+  const isLoading = query.isLoading || !isEqual(deferredEvaluation?.range, evaluation?.range);
+  return { ...query, isLoading, data: isLoading ? undefined : evaluation && deferredEvaluation };
 }

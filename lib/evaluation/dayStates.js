@@ -1,8 +1,14 @@
+import { MODULE_CATALOG } from '../../constants/moduleCatalog';
+
 /** @typedef {'episode' | 'free' | 'unrecorded'} DayState */
 
-/** Tells whether an answer to the described module can make a day an episode day. */
+/** The modules whose answer can make a day an episode day. */
+export const EPISODE_MODULE_KEYS = Object.keys(MODULE_CATALOG).filter(
+  (key) => key === 'episode' || MODULE_CATALOG[key].isEpisodeTally,
+);
+
 export function isEpisodeModule(module) {
-  return module.key === 'episode' || module.isEpisodeTally === true;
+  return EPISODE_MODULE_KEYS.includes(module.key);
 }
 
 /**

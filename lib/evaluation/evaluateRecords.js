@@ -13,17 +13,19 @@ const MIN_DAYS_FOR_MONTHLY_BARS = 90;
  * @typedef {object} Records
  * @property {import('../dateRanges').DateRange} range
  * @property {object[]} modules Of both scopes, in display order.
- * @property {object[]} entries Of range and of the preceding range, oldest first.
- * @property {object[]} findings Of range and of the preceding range, oldest first.
- * @property {string[]} draftDates
+ * @property {object[]} entries Oldest first.
+ * @property {object[]} findings Oldest first.
+ * @property {{entries: object[], findings: object[]}} preceding The records of the preceding
+ *   range, with only the properties that its episode figures need.
+ * @property {{date: string}[]} drafts
  * @property {object[]} medicines
  * @property {Record<string, number>} doseCounts
  */
 
 /** @typedef {ReturnType<typeof evaluateRecords>} Evaluation */
 
-function evaluatePrecedingPeriod(records, modules, currentTimestamp) {
-  const period = createPeriod(records, getPrecedingRange(records.range), currentTimestamp);
+function evaluatePrecedingPeriod({ preceding, range }, modules, currentTimestamp) {
+  const period = createPeriod(preceding, getPrecedingRange(range), currentTimestamp);
   const dayStates = listDayStates(period, modules);
   if (dayStates.every((state) => state === 'unrecorded')) return null;
   return {
@@ -50,9 +52,9 @@ function summarizeEpisodeDetails(period, modules) {
   return summarizeModules(detailModules, records);
 }
 
-function countUnsavedDrafts({ draftDates, entries }) {
+function countUnsavedDrafts({ drafts, entries }) {
   const savedDates = new Set(entries.map((entry) => entry.date));
-  return draftDates.filter((date) => !savedDates.has(date)).length;
+  return drafts.filter(({ date }) => !savedDates.has(date)).length;
 }
 
 /**

@@ -2,6 +2,7 @@ import { listRecentLabValues } from '../../db/findingChildren';
 import {
   deleteFinding,
   getFinding,
+  listEpisodeSpans,
   listFindingsInRange,
   listFindingsPage,
   listOngoingEpisodes,
@@ -129,8 +130,11 @@ test.each([
   expect(steps.slice(1).filter((step) => /^SCAN|FOR ORDER BY/.test(step))).toEqual([]);
 });
 
-test('listFindingsInRange reads only index ranges from startDate on, and ongoing episodes', async () => {
-  const steps = await explainQuery(listFindingsInRange, {
+test.each([
+  ['listFindingsInRange', listFindingsInRange],
+  ['listEpisodeSpans', listEpisodeSpans],
+])('%s reads only index ranges from startDate on, and ongoing episodes', async (_, listRows) => {
+  const steps = await explainQuery(listRows, {
     startDate: '2027-01-08',
     endDate: '2027-01-14',
   });

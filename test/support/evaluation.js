@@ -72,9 +72,10 @@ export function createMedicine(name, ...dosages) {
 
 /** Evaluates records on 2027-01-14 at 10:00. The default range is 8 to 14 January. */
 export function createEvaluation(records, { t } = createLocalization()) {
-  const defaults = { range: LAST_WEEK, modules: [], entries: [], findings: [], medicines: [] };
+  const { entries = [], findings = [] } = records;
+  const defaults = { range: LAST_WEEK, modules: [], drafts: [], medicines: [], doseCounts: {} };
   return evaluateRecords(
-    { ...defaults, draftDates: [], doseCounts: {}, ...records },
+    { ...defaults, ...records, entries, findings, preceding: { entries, findings } },
     CURRENT_TIMESTAMP,
     t,
   );

@@ -89,7 +89,7 @@ test('only drafts without a saved entry count as unsaved', () => {
   const evaluation = createEvaluation({
     modules: createModules('pain'),
     entries: createEntries('2027-01-13', [{ pain: 1 }]),
-    draftDates: ['2027-01-13', '2027-01-14'],
+    drafts: [{ date: '2027-01-13' }, { date: '2027-01-14' }],
   });
 
   expect(evaluation).toMatchObject({ recordedDayCount: 1, unsavedDraftCount: 1 });
