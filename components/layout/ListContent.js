@@ -12,6 +12,7 @@ export function ListContent({ hasFloatingButton = false, contentContainerStyle, 
 
   return (
     <FlatList
+      windowSize={7}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...listProps}
     />

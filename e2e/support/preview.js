@@ -42,6 +42,14 @@ async function pickDateTime(page, value) {
   await picker.getByRole('button', { name: 'OK' }).click();
 }
 
+/** Scrolls the entry editor down, half a screen at a time, until locator is in view. */
+async function scrollToField(page, locator) {
+  await expect(async () => {
+    await page.getByTestId('entry-fields').evaluate((list) => (list.scrollTop += 350));
+    await expect(locator).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
 /** Clicks locator, and returns the file that the share sheet receives. */
 async function receiveSharedFile(page, locator) {
   const [download] = await Promise.all([page.waitForEvent('download'), locator.click()]);
@@ -62,6 +70,7 @@ module.exports = {
   getRadio,
   pressDialogButton,
   pickDateTime,
+  scrollToField,
   receiveSharedFile,
   chooseFiles,
 };

@@ -13,7 +13,7 @@ import { parseFieldInputs } from '../../../lib/values/fieldInput';
 import { showToast } from '../../../store/toastStore';
 import { closeForm } from './closeForm';
 
-/** Validates and saves the form. onInvalidField receives the ID of the first invalid module. */
+/** Validates and saves the form. onInvalidField receives the index of the first invalid module. */
 export function SaveFooter({ store, record, onInvalidField, onClose }) {
   const { date, entry } = record;
   const { t } = useTranslation();
@@ -27,10 +27,10 @@ export function SaveFooter({ store, record, onInvalidField, onClose }) {
     Keyboard.dismiss();
 
     const { values, errors } = parseFieldInputs(modules, inputs, formatter, entry?.values);
-    const invalidModule = modules.find((module) => module.id in errors);
-    if (invalidModule) {
+    const invalidIndex = modules.findIndex((module) => module.id in errors);
+    if (invalidIndex >= 0) {
       store.setState({ errors });
-      onInvalidField(invalidModule.id);
+      onInvalidField(invalidIndex);
       return;
     }
     if (Object.keys(values).length === 0) {

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { enterText, pressButton, pressControl, pressRadio } from '../../support/controls';
 import { readExportedTables } from '../../support/csv';
-import { renderEditor, withinField } from '../../support/diaryScreens';
+import { layOutFields, renderEditor, withinField } from '../../support/diaryScreens';
 import { readSavedValues } from '../../support/entries';
 import { pickDateTime } from '../../support/systemUi';
 
@@ -27,6 +27,7 @@ async function saveAndReadToday(services) {
 
 test('each of the eight field types stores its answer', async () => {
   const services = await renderEditor({ dailyItems: ALL_FIELD_TYPES });
+  await layOutFields();
 
   await pressRadio('Pain 6');
   await pressRadio('Yes');
@@ -48,6 +49,7 @@ test('the answer of each field type can be cleared again', async () => {
     dailyItems: [...ALL_FIELD_TYPES, 'mood'],
     entries: { [TODAY]: { ...ANSWERS, mood: 5 } },
   });
+  await layOutFields();
 
   await pressButton('Clear Pain');
   await pressRadio('Yes');
