@@ -21,9 +21,7 @@ export const HistoryRow = memo(function HistoryRow({ day, modules, today, onOpen
   const isDraft = day.status === 'draft';
   const { note } = day.entry ?? day.draft;
   const values = getDayValues(day, modules, formatter);
-  // The badge already says that it is an episode day.
-  const listedModules = modules.filter(({ key }) => key !== 'episode' || !day.isEpisodeDay);
-  const summaries = summarizeValues(listedModules, values, formatter, t);
+  const summaries = summarizeValues(modules, values, day.isEpisodeDay, formatter, t);
   const dayName = formatDayName(day.date, today, formatter, t);
   const spokenParts = [
     `${dayName}, ${formatter.formatDate(day.date, 'medium')}`,

@@ -16,10 +16,14 @@ function formatShortText(module, valueText) {
 /**
  * Describes the first answers of a day for a list row. Figures come first, as they are short and
  * vary most; within each group the order of modules holds. spokenText always has the label.
+ * @param {boolean} isEpisodeDay Omits the episode module. The row's badge would repeat a "Yes", and
+ *   contradict a "No" that an episode finding or a tally overrides.
  * @returns {{module: object, text: string, spokenText: string}[]}
  */
-export function summarizeValues(modules, values, formatter, t) {
-  const answeredModules = modules.filter((module) => module.id in values);
+export function summarizeValues(modules, values, isEpisodeDay, formatter, t) {
+  const answeredModules = modules.filter(
+    ({ id, key }) => id in values && !(isEpisodeDay && key === 'episode'),
+  );
   return sort(answeredModules, (module) => (isFigure(module) ? 0 : 1))
     .slice(0, MAX_SUMMARY_COUNT)
     .map((module) => {
