@@ -1,3 +1,5 @@
+import { MINUTES_PER_DAY } from './dates';
+
 // Keys and option codes are stored, exported and uploaded: never rename one or change its meaning.
 // Labels are in assets/i18n/*/catalog.json. Ranges catch typing errors and are not normal values.
 
@@ -10,6 +12,7 @@
  * @property {string} [unit]
  * @property {number} [min]
  * @property {number} [max]
+ * @property {number} [maxMinutes] The limit of a duration. Unlike max, it is not stored or editable.
  * @property {string[]} [optionCodes]
  * @property {string} [scaleEnds] The key of the end labels under catalog.scaleEnds.
  * @property {string} [siblingKey] The same measurement in the other unit system.
@@ -28,6 +31,8 @@ const defineScale = (icon, color, scaleEnds = 'intensity') =>
   defineModule('scale', icon, color, { ...SCALE_RANGE, scaleEnds });
 const defineCount = (icon, color, max) =>
   defineModule('number', icon, color, { min: 0, max, isInteger: true });
+const defineDailyDuration = (icon, color) =>
+  defineModule('duration', icon, color, { maxMinutes: MINUTES_PER_DAY });
 const defineChoice = (icon, color, optionCodes) =>
   defineModule('choice', icon, color, { optionCodes });
 const defineMultichoice = (icon, color, optionCodes) =>
@@ -41,7 +46,7 @@ const defineFahrenheit = (siblingKey) =>
 const DAILY_ITEMS = {
   pain: defineScale('lightning-bolt-circle', 'red', 'pain'),
   fatigue: defineScale('battery-30', 'amber', 'fatigue'),
-  sleep: defineModule('duration', 'weather-night', 'indigo'),
+  sleep: defineDailyDuration('weather-night', 'indigo'),
   mood: defineScale('emoticon-outline', 'green', 'mood'),
   episode: defineModule('boolean', 'flash', 'red'),
   medication_taken: defineModule('boolean', 'pill', 'teal'),
@@ -53,7 +58,7 @@ const DAILY_ITEMS = {
   stress: defineScale('head-alert-outline', 'plum'),
   daily_life_limited: defineScale('home-alert-outline', 'indigo', 'limitation'),
   missed_work_or_school: defineModule('boolean', 'briefcase-off-outline', 'indigo'),
-  activity: defineModule('duration', 'walk', 'green'),
+  activity: defineDailyDuration('walk', 'green'),
   eating: defineChoice('silverware-fork-knife', 'green', ['less', 'usual', 'more']),
   pain_location: defineMultichoice('human', 'red', PAIN_LOCATIONS),
   belly_pain: defineScale('stomach', 'red', 'pain'),
@@ -68,7 +73,7 @@ const DAILY_ITEMS = {
   weakness_morning: defineScale('weather-sunset-up', 'teal'),
   weakness_evening: defineScale('weather-sunset-down', 'plum'),
   weakness_areas: defineMultichoice('human', 'indigo', WEAKNESS_AREAS),
-  double_vision: defineModule('duration', 'eye-outline', 'green'),
+  double_vision: defineDailyDuration('eye-outline', 'green'),
   sleepiness: defineScale('sleep', 'amber', 'sleepiness'),
   fell_asleep_at: defineModule('time', 'bed-outline', 'indigo'),
   woke_at: defineModule('time', 'alarm', 'teal'),

@@ -42,7 +42,7 @@ function buildModuleRows([key, item]) {
     field_type: item.fieldType,
     unit: item.unit,
     min: item.min,
-    max: item.max,
+    max: item.max ?? item.maxMinutes,
     ...UPLOAD_FORMATS[item.fieldType],
     description: formatDescription(item),
   };

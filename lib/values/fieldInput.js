@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../constants/dates';
+import { MINUTES_PER_HOUR } from '../../constants/dates';
 import { MAX_FRACTION_DIGITS, parseNumber } from './parseNumber';
 
 /**
@@ -48,9 +48,7 @@ function findBoundsError({ min, max }, value, formatBound) {
 
 function findLimitError(module, value, formatter) {
   if (module.fieldType === 'duration') {
-    // The catalog's daily durations, such as sleep, are parts of one day.
-    const max = module.scope === 'daily' && !module.isCustom ? MINUTES_PER_DAY : null;
-    return findBoundsError({ min: null, max }, value, formatter.formatDuration);
+    return findBoundsError({ min: null, max: module.maxMinutes }, value, formatter.formatDuration);
   }
   if (module.isInteger && !Number.isInteger(value)) return { code: 'notAnInteger' };
   return findBoundsError(module, value, (bound) =>
@@ -60,6 +58,7 @@ function findLimitError(module, value, formatter) {
 
 /**
  * Returns the value of input, which is null when it is unanswered.
+ * @param {import('../modules/describeModule').DescribedModule} module
  * @param {FieldInput} input
  * @param {unknown} [savedValue] Stays valid even if the module's range has since become narrower.
  * @returns {{value: unknown} | {error: import('./parseNumber').InputError}}

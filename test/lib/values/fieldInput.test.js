@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
+import { createCatalogModule } from '../../../lib/modules/definitions';
+import { describeModule } from '../../../lib/modules/describeModule';
 import { parseFieldInput, parseFieldInputs, toFieldInput } from '../../../lib/values/fieldInput';
 import { createLocalization } from '../../support/localization';
 
-const { formatter } = createLocalization('de');
+const { t, formatter } = createLocalization('de');
 const createModule = (fieldType, fields) => ({ fieldType, min: null, max: null, ...fields });
 const weight = createModule('number', { min: 20, max: 300 });
 const duration = createModule('duration');
@@ -68,6 +70,18 @@ test.each([
   { hours: '1', minutes: '-5' },
 ])('the duration %j is refused', (input) => {
   expect(parseFieldInput(duration, input, formatter)).toEqual({ error: { code: 'notADuration' } });
+});
+
+test.each([
+  ['sleep', '24', { value: 1440 }],
+  ['sleep', '25', { error: { code: 'aboveMax', max: '24 h' } }],
+  ['activity', '25', { error: { code: 'aboveMax', max: '24 h' } }],
+  ['double_vision', '25', { error: { code: 'aboveMax', max: '24 h' } }],
+  ['time_to_relief', '80', { value: 4800 }],
+])('the catalog duration %s of %s hours gives %j', (key, hours, expectedResult) => {
+  const module = describeModule(createCatalogModule(key), t);
+
+  expect(parseFieldInput(module, { hours, minutes: '' }, formatter)).toEqual(expectedResult);
 });
 
 test('every duration survives the round trip through its input', () => {
