@@ -6,13 +6,13 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { validatePassword } from '../../lib/backup/validatePassword';
-import { useProgress } from './useProgress';
+import { useCancellableTask } from './useCancellableTask';
 
 export function useBackupFlow() {
   const { t } = useTranslation();
   const services = useServices();
   const confirmAction = useConfirm();
-  const { progress, runWithProgress, cancelTask } = useProgress();
+  const { progress, runWithProgress, cancelTask } = useCancellableTask();
   const [form, setForm] = useState({ isProtected: true, password: '', repetition: '' });
   const [errors, setErrors] = useState({});
   const [isTooLarge, setIsTooLarge] = useState(false);

@@ -9,7 +9,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { BackupError } from '../../lib/backup/BackupError';
 import { showToast } from '../../store/toastStore';
-import { useProgress } from './useProgress';
+import { useCancellableTask } from './useCancellableTask';
 
 /**
  * @typedef {{step: 'choose', refusalCode?: string}
@@ -21,7 +21,7 @@ import { useProgress } from './useProgress';
 export function useRestoreFlow() {
   const { t } = useTranslation();
   const services = useServices();
-  const { progress, runWithProgress, cancelTask } = useProgress();
+  const { progress, runWithProgress, cancelTask } = useCancellableTask();
   const [state, setState] = useState({ step: 'choose' });
   const [password, setPassword] = useState('');
 

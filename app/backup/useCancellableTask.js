@@ -9,7 +9,7 @@ class CancellationError extends Error {}
  * Tracks one long task. Cancelling, or going back, makes the task's next progress report throw,
  * so the task undoes its work as it does after any failure.
  */
-export function useProgress() {
+export function useCancellableTask() {
   const [progress, setProgress] = useProgressState();
   const isCancelledRef = useRef(false);
 
