@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { TopicRow } from '../../components/about/TopicRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -10,6 +9,7 @@ import { Logo } from '../../components/ui/Logo';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';
+import { TopicRow } from '../../components/ui/TopicRow';
 import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
 

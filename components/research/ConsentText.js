@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { PAGE_PADDING } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
-import { IconCircle } from '../ui/IconCircle';
 import { RowGroup } from '../ui/RowGroup';
 import { Text } from '../ui/Text';
+import { TopicRow } from '../ui/TopicRow';
 
 const TOPICS = [
   { key: 'sent', icon: 'chart-line', color: 'teal' },
@@ -17,7 +15,6 @@ const TOPICS = [
 /** The text that CONSENT_VERSION stands for. */
 export function ConsentText() {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   return (
     <>
       <Text role="heading" aria-level={2} variant="heading">
@@ -28,17 +25,13 @@ export function ConsentText() {
       </Text>
       <RowGroup>
         {TOPICS.map(({ key, icon, color }) => (
-          <View key={key} style={styles.topic}>
-            {!isLargeText && <IconCircle icon={icon} color={color} size={40} />}
-            <View style={styles.texts}>
-              <Text role="heading" aria-level={3} variant="bodyStrong">
-                {t(`research.consent.${key}.title`)}
-              </Text>
-              <Text color="secondaryText" style={styles.text}>
-                {t(`research.consent.${key}.text`)}
-              </Text>
-            </View>
-          </View>
+          <TopicRow
+            key={key}
+            icon={icon}
+            color={color}
+            title={t(`research.consent.${key}.title`)}
+            text={t(`research.consent.${key}.text`)}
+          />
         ))}
       </RowGroup>
     </>
@@ -47,7 +40,4 @@ export function ConsentText() {
 
 const styles = StyleSheet.create({
   introduction: { marginBottom: 4 },
-  topic: { flexDirection: 'row', gap: 12, padding: PAGE_PADDING },
-  texts: { flex: 1, gap: 2 },
-  text: { fontSize: 15, lineHeight: 21 },
 });

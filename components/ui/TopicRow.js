@@ -1,17 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PAGE_PADDING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { IconCircle } from '../ui/IconCircle';
-import { Text } from '../ui/Text';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 /** A row of a RowGroup that explains one topic in a short paragraph. */
 export function TopicRow({ icon, color, title, text }) {
   const { isLargeText } = useTheme();
   return (
-    <View accessible style={styles.row}>
+    <View style={styles.row}>
       {!isLargeText && <IconCircle icon={icon} color={color} size={40} />}
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text role="heading" aria-level={3} variant="bodyStrong">
+          {title}
+        </Text>
         <Text color="secondaryText" style={styles.text}>
           {text}
         </Text>
@@ -21,7 +24,7 @@ export function TopicRow({ icon, color, title, text }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, padding: 14 },
+  row: { flexDirection: 'row', gap: 12, padding: PAGE_PADDING },
   texts: { flex: 1, gap: 2 },
-  text: { fontSize: 14, lineHeight: 20 },
+  text: { fontSize: 15, lineHeight: 21 },
 });
