@@ -80,16 +80,16 @@ test('turning the lock off shows the app switcher content again', async () => {
   expect(services.screenPrivacy.isEnabled).toBe(false);
 });
 
-test.each([['failed'], [new Error('LocalAuthentication is unavailable')]])(
-  'the result %s keeps the diary unmounted and says so',
-  async (result) => {
-    jest.spyOn(console, 'warn').mockImplementation();
-    await launchApp({ result });
+test.each([
+  ['a failed authentication', 'failed'],
+  ['an authenticator error', new Error('LocalAuthentication is unavailable')],
+])('%s keeps the diary unmounted and says so', async (_, result) => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await launchApp({ result });
 
-    expect(screen.getByRole('alert')).toHaveTextContent('That did not work. Please try again.');
-    expect(screen.queryByRole('tab', { name: 'Diary', includeHiddenElements: true })).toBeNull();
-  },
-);
+  expect(screen.getByRole('alert')).toHaveTextContent('That did not work. Please try again.');
+  expect(screen.queryByRole('tab', { name: 'Diary', includeHiddenElements: true })).toBeNull();
+});
 
 test('a cancelled prompt is not repeated on a return to the app', async () => {
   const services = await launchApp({ result: 'cancelled' });
