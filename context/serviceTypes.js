@@ -66,7 +66,6 @@
  * @typedef {object} DateTimePickerProps
  * @property {'date' | 'time'} mode
  * @property {string} value YYYY-MM-DD or HH:mm.
- * @property {string} [minimumDate]
  * @property {string} [maximumDate]
  * @property {string} title
  * @property {(value: string) => void} onConfirm
@@ -87,7 +86,6 @@
  * @typedef {object} Files
  * @property {(directory: DirectoryName, name: string) => string} getUri
  * @property {(directory: DirectoryName, name: string, text: string) => Promise<string>} writeText
- * @property {(directory: DirectoryName, name: string, bytes: Uint8Array) => Promise<string>} writeBytes
  * @property {(directory: DirectoryName, name: string) => Promise<Uint8Array>} readBytes
  * @property {(directory: DirectoryName, name: string) => Promise<string>} createFile
  * @property {(sourceUri: string, directory: DirectoryName, name: string) => Promise<string>} importFile

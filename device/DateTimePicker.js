@@ -14,7 +14,7 @@ import { createTimestamp, getDatePart, getTimePart, toTimestamp } from '../lib/t
 const TIME_CARRIER_DATE = '2021-01-14';
 
 /** The native pickers take instants. These convert in the phone's current time zone. */
-function useInstantConversion({ mode, minimumDate, maximumDate }) {
+function useInstantConversion({ mode, maximumDate }) {
   const timeZoneName = useServices().clock.getTimeZone();
   const createInstant = (date, time) => new Date(createTimestamp(date, time, timeZoneName));
   const getModePart = mode === 'date' ? getDatePart : getTimePart;
@@ -25,7 +25,6 @@ function useInstantConversion({ mode, minimumDate, maximumDate }) {
       timeZoneName,
       value:
         mode === 'date' ? createInstant(value, '12:00') : createInstant(TIME_CARRIER_DATE, value),
-      minimumDate: minimumDate ? createInstant(minimumDate, '00:00') : undefined,
       maximumDate: maximumDate ? createInstant(maximumDate, '23:59') : undefined,
     }),
   };
@@ -77,9 +76,8 @@ function IosPicker({ value, title, onConfirm, onCancel, ...range }) {
   );
 }
 
-/** UIDatePicker shows a value out of range as the nearest bound, without a change event. */
-function clampValue(value, { minimumDate, maximumDate }) {
-  if (minimumDate && value < minimumDate) return minimumDate;
+/** UIDatePicker shows a value after maximumDate as maximumDate, without a change event. */
+function clampValue(value, { maximumDate }) {
   return maximumDate && value > maximumDate ? maximumDate : value;
 }
 

@@ -30,9 +30,9 @@ async function createFile(directoryName, name) {
   return file.uri;
 }
 
-async function writeContent(directoryName, name, content) {
+async function writeText(directoryName, name, text) {
   const uri = await createFile(directoryName, name);
-  await new File(uri).write(content);
+  await new File(uri).write(text);
   return uri;
 }
 
@@ -45,8 +45,7 @@ async function importFile(sourceUri, directoryName, name) {
 export const files = {
   getUri: (directoryName, name) => getFile(directoryName, name).uri,
   createFile,
-  writeText: writeContent,
-  writeBytes: writeContent,
+  writeText,
   importFile,
   openReader,
   openWriter,

@@ -6,7 +6,7 @@ import { uploadPendingBatches } from './uploadPendingBatches';
  * Sends withdrawals and batches now, and again after each commit, reconnect, foreground and retry
  * delay. Runs never overlap, so one request is in flight at a time.
  * @param {(error: Error) => void} onError Receives storage errors; the next event tries again.
- * @returns {{stop: () => void, waitUntilIdle: () => Promise<void>}}
+ * @returns {() => void} Stops the uploader.
  */
 export function startUploader(services, onError) {
   const { clock, connectivity, database, lifecycle } = services;
@@ -15,7 +15,7 @@ export function startUploader(services, onError) {
   let wasConnected = true;
   let isRunRequested = false;
   let isStopped = false;
-  let currentRun = null;
+  let isRunning = false;
   let retryTimer;
 
   async function skipDelays() {
@@ -37,6 +37,7 @@ export function startUploader(services, onError) {
   }
 
   async function runWhileRequested() {
+    isRunning = true;
     try {
       while (isRunRequested && !isStopped) {
         isRunRequested = false;
@@ -46,12 +47,12 @@ export function startUploader(services, onError) {
       // The loop ends here: the failed run's own commits would otherwise repeat it without limit.
       if (!isStopped) onError(error);
     }
-    currentRun = null;
+    isRunning = false;
   }
 
   function requestRun() {
     isRunRequested = true;
-    currentRun ??= runWhileRequested();
+    if (!isRunning) runWhileRequested();
   }
 
   const unsubscribers = [
@@ -70,12 +71,9 @@ export function startUploader(services, onError) {
   ];
   requestRun();
 
-  return {
-    stop() {
-      isStopped = true;
-      clearTimeout(retryTimer);
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
-    waitUntilIdle: async () => currentRun,
+  return function stopUploader() {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { getCurrentTimestamp, getDatePart, getTimePart } from '../../lib/timestamps';
 import { PickerField } from './PickerField';
 
-function DateTimeField({ mode, value, onChange, minimumDate, maximumDate, ...fieldProps }) {
+function DateTimeField({ mode, value, onChange, maximumDate, ...fieldProps }) {
   const { DateTimePicker, clock } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const getModePart = mode === 'date' ? getDatePart : getTimePart;
@@ -23,7 +23,6 @@ function DateTimeField({ mode, value, onChange, minimumDate, maximumDate, ...fie
           mode={mode}
           title={fieldProps.label}
           value={value ?? getModePart(getCurrentTimestamp(clock))}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={confirmValue}
           onCancel={() => setIsOpen(false)}

@@ -1,11 +1,10 @@
 import { FakeDateTimePicker } from '../fakes/DateTimePicker';
 
-function BrowserInput({ mode, minimumDate, maximumDate, onChangeText, ...inputProps }) {
+function BrowserInput({ mode, maximumDate, onChangeText, ...inputProps }) {
   return (
     <input
       {...inputProps}
       type={mode}
-      min={minimumDate}
       max={maximumDate}
       onChange={(event) => onChangeText(event.target.value)}
       style={{ marginTop: 8, padding: 12, border: 'none', borderRadius: 8, fontSize: 17 }}

@@ -5,9 +5,9 @@ import { SystemAlert } from './SystemAlert';
 
 const VALUE_PATTERNS = { date: /^\d{4}-\d\d-\d\d$/, time: /^([01]\d|2[0-3]):[0-5]\d$/ };
 
-function isSelectable(text, { mode, minimumDate, maximumDate }) {
+function isSelectable(text, { mode, maximumDate }) {
   if (!VALUE_PATTERNS[mode].test(text)) return false;
-  return mode === 'time' || (text >= (minimumDate ?? text) && text <= (maximumDate ?? text));
+  return mode === 'time' || text <= (maximumDate ?? text);
 }
 
 /** Takes the value as typed text. Like the native pickers, it confirms no date out of range. */

@@ -37,7 +37,6 @@ export function createFakeFiles(contents = new Map()) {
 
   return {
     getUri,
-    writeBytes,
     writeText: (directory, name, text) =>
       writeBytes(directory, name, new TextEncoder().encode(text)),
     createFile: (directory, name) => writeBytes(directory, name, []),
@@ -90,6 +89,7 @@ export function createFakeFiles(contents = new Map()) {
     remoteFiles,
     readUri,
     writeUri,
+    writeBytes,
     writeTemporaryFile(extension, bytes) {
       temporaryFileCount += 1;
       return writeUri(`${CACHE_URI}temporary-${temporaryFileCount}.${extension}`, bytes);

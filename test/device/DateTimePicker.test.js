@@ -49,13 +49,12 @@ test('an unchanged time is confirmed as it was given', async () => {
   expect(confirmInstant(nativeProps.value)).toBe('02:30');
 });
 
-test('the range spans the whole of its first and last local day', async () => {
-  const range = { minimumDate: '2027-01-01', maximumDate: '2027-01-14' };
+test('maximumDate includes the whole of its local day', async () => {
+  const { nativeProps } = await openPicker({
+    mode: 'date',
+    value: '2027-01-10',
+    maximumDate: '2027-01-14',
+  });
 
-  const { nativeProps } = await openPicker({ mode: 'date', value: '2027-01-14', ...range });
-
-  expect([nativeProps.minimumDate, nativeProps.maximumDate]).toEqual([
-    new Date('2026-12-31T11:00:00Z'),
-    new Date('2027-01-14T10:59:00Z'),
-  ]);
+  expect(nativeProps.maximumDate).toEqual(new Date('2027-01-14T10:59:00Z'));
 });

@@ -28,10 +28,10 @@ afterEach(() => {
 });
 
 test('a write replaces an existing file', async () => {
-  await files.writeBytes('exports', 'a.bin', Uint8Array.of(1, 2, 3));
-  await files.writeBytes('exports', 'a.bin', Uint8Array.of(9));
+  await files.writeText('exports', 'a.csv', 'abc');
+  await files.writeText('exports', 'a.csv', 'x');
 
-  expect(await files.readBytes('exports', 'a.bin')).toEqual(Uint8Array.of(9));
+  expect(await files.readBytes('exports', 'a.csv')).toEqual(Uint8Array.of(0x78));
 });
 
 test('a directory that was never written lists no names', async () => {
@@ -52,7 +52,7 @@ test('an imported photo moves to the documents directory', async () => {
 });
 
 test('the photos directory is excluded from iCloud', async () => {
-  await files.writeBytes('photos', 'a.jpg', Uint8Array.of(1));
+  await files.createFile('photos', 'a.jpg');
 
   expect(ReactNativeBlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(
     Platform.select({ ios: [['/mock/document/photos']], android: [] }),
@@ -61,7 +61,7 @@ test('the photos directory is excluded from iCloud', async () => {
 
 test("clearCache removes exports and the libraries' copies, and keeps photos", async () => {
   await files.writeText('exports', 'entries.csv', 'date');
-  await files.writeBytes('photos', 'a.jpg', Uint8Array.of(1));
+  await files.createFile('photos', 'a.jpg');
   createFile(Paths.cache, 'Print', 'report.pdf');
   createFile(Paths.cache, 'DocumentPicker', 'backup.okapi');
 

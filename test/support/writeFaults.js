@@ -5,7 +5,7 @@ const DATABASE_NAME = 'okapi.db';
 const WRITE_METHODS = {
   connection: ['execAsync', 'runAsync'],
   fileWriter: ['write'],
-  files: ['writeText', 'writeBytes', 'createFile', 'importFile', 'remove', 'clear', 'clearCache'],
+  files: ['writeText', 'createFile', 'importFile', 'remove', 'clear', 'clearCache'],
   documents: ['createFileInPickedDirectory', 'removeFile', 'removePickedFiles'],
   secureStorage: ['setItem', 'removeItem'],
 };

@@ -6,29 +6,32 @@ import { createResearchDiary, holdNextResponse, readResearchStatus } from '../..
 
 let services;
 let server;
-let uploader;
+let stopUploader;
 let onError;
 
+// The database and the server double resolve in microtasks, so one task completes a run.
+const waitUntilIdle = () => jest.advanceTimersByTimeAsync(0);
+
 async function restartUploader() {
-  uploader?.stop();
-  uploader = startUploader(services, onError);
-  await uploader.waitUntilIdle();
+  stopUploader?.();
+  stopUploader = startUploader(services, onError);
+  await waitUntilIdle();
 }
 
 async function advanceMinutes(minuteCount) {
   services.clock.advanceMinutes(minuteCount);
   jest.advanceTimersByTime(minuteCount * 60_000);
-  await uploader.waitUntilIdle();
+  await waitUntilIdle();
 }
 
 async function saveEntryAndWait(date = '2027-01-14') {
   await storeEntry(services, date, { pain: 1 });
-  await uploader.waitUntilIdle();
+  await waitUntilIdle();
 }
 
 async function setConnected(isConnected) {
   services.connectivity.setConnected(isConnected);
-  await uploader.waitUntilIdle();
+  await waitUntilIdle();
 }
 
 /** Returns the minutes, within the next minuteCount, at which a request started. */
@@ -51,7 +54,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
-  uploader.stop();
+  stopUploader();
   jest.useRealTimers();
 });
 
@@ -110,7 +113,7 @@ describe('batches', () => {
     await saveEntryAndWait();
 
     await retryUploads(services);
-    await uploader.waitUntilIdle();
+    await waitUntilIdle();
 
     expect(await readResearchStatus(services)).toMatchObject({ sentCount: 1, failedCount: 0 });
   });
@@ -156,7 +159,7 @@ describe('batches', () => {
     services.clock.advanceMinutes(5);
 
     services.lifecycle.setState('active');
-    await uploader.waitUntilIdle();
+    await waitUntilIdle();
 
     expect(server.listRecords()).toHaveLength(1);
   });
@@ -172,7 +175,7 @@ describe('batches', () => {
 
     expect(server.requests).toHaveLength(1);
     release();
-    await uploader.waitUntilIdle();
+    await waitUntilIdle();
     expect(server.listRecords()).toHaveLength(2);
   });
 
@@ -194,7 +197,7 @@ describe('withdrawals', () => {
   test('a refused withdrawal is retried on the schedule of a batch', async () => {
     server.addFaults({ type: 'refuse', status: 400 }, { type: 'loseResponse' });
     await withdrawFromResearch(services);
-    await uploader.waitUntilIdle();
+    await waitUntilIdle();
 
     expect(await listRequestMinutes(80)).toEqual([1, 11]);
     expect((await readResearchStatus(services)).isWithdrawalPending).toBe(false);
@@ -214,7 +217,7 @@ describe('withdrawals', () => {
   test('saving during the delay of a withdrawal sends no request', async () => {
     server.setOffline(true);
     await withdrawFromResearch(services);
-    await uploader.waitUntilIdle();
+    await waitUntilIdle();
 
     await saveEntryAndWait();
 
