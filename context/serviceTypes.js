@@ -145,7 +145,7 @@
  * @typedef {object} PhotoPicker
  * @property {() => Promise<Permission>} getCameraPermission
  * @property {() => Promise<string[]>} takePhoto Asks for the permission; returns none on denial.
- * @property {(limit: number) => Promise<string[]>} pickPhotos
+ * @property {(limit: number) => Promise<string[]>} pickPhotos limit is at least 1.
  * @property {() => Promise<string[]>} getPendingPhotos The result of a picker during which Android
  *   destroyed the app.
  */

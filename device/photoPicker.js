@@ -50,8 +50,6 @@ export const photoPicker = {
   },
 
   async pickPhotos(limit) {
-    // A selectionLimit of 0 means unlimited.
-    if (limit < 1) return [];
     const options = { allowsMultipleSelection: limit > 1, selectionLimit: limit };
     return encodeAssets(await showSystemUi(() => launchImageLibraryAsync(options)), limit);
   },

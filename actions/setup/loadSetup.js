@@ -10,15 +10,10 @@ import { createSetup } from '../../lib/modules/setup';
  */
 export async function loadSetup(connection, { scope, regionCode }) {
   const template = await getCurrentTemplate(connection, scope);
-  const profile = await getProfile(connection);
+  const { conditionCode } = await getProfile(connection);
   const activeKeys = template
     ? template.modules.map(({ key }) => key)
-    : listMissingStarterKeys({
-        conditionCode: profile?.conditionCode,
-        scope,
-        regionCode,
-        activeKeys: [],
-      });
+    : listMissingStarterKeys({ conditionCode, scope, regionCode, activeKeys: [] });
   return createSetup({
     scope,
     activeKeys,

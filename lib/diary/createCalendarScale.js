@@ -96,11 +96,9 @@ export function createCalendarScale(module, monthValues, formatter, t) {
       return createCategoryScale(codes, getMark, getLabel);
     }
     default: {
-      const getMark = (value) =>
-        module.fieldType === 'time'
-          ? { color, level: 1, text: getLabel(value) }
-          : { color, level: 1, icon: module.icon };
       const mark = { color, level: 1, icon: module.icon };
+      const getMark = (value) =>
+        module.fieldType === 'time' ? { color, level: 1, text: getLabel(value) } : mark;
       return {
         getMark,
         categories: [{ mark, label: t('diary.calendar.answered') }],

@@ -17,7 +17,8 @@ import { parseAmount } from './parseAmount';
 
 /**
  * Returns the dose that one tap records: the amount last taken, or the amount that the user
- * entered for the medicine if it has not been taken since that dosage began.
+ * entered for the medicine if it has not been taken after that dosage's first day. A dose on that
+ * day can precede the change.
  */
 export function getRepeatDose(medicine, latestDoses, date) {
   const dosage = findDosageOnDate(medicine, date) ?? medicine.dosages.at(-1);
