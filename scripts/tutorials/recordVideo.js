@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { createTranslator } from '../../i18n';
+import { createI18n } from '../../i18n';
 import { listSteps } from '../../lib/tutorials/listSteps';
 import { createControls } from './createControls';
 import { createRecorder } from './createRecorder';
@@ -40,7 +40,7 @@ async function recordStep(text, runActions, context) {
 
 /** Writes the video and thumbnail of one storyboard and language into directory. */
 export async function recordVideo({ id, steps }, { browser, language, locale, directory }) {
-  const t = createTranslator(language);
+  const { t } = createI18n(language);
   const captions = listSteps(id, t);
   const [captionKeys, stepKeys] = [captions.map(({ key }) => key), Object.keys(steps)].map(String);
   if (captionKeys !== stepKeys) {

@@ -1,10 +1,10 @@
 import { SHIPPED_VIDEOS } from '../../assets/tutorials';
-import { createTranslator } from '../../i18n';
+import { createI18n } from '../../i18n';
 import { listSteps } from '../../lib/tutorials/listSteps';
 import manifest from '../../server/media/tutorials.json';
 
 describe.each(['en', 'de'])('language %s', (language) => {
-  const t = createTranslator(language);
+  const { t } = createI18n(language);
 
   test('the shipped list matches the server manifest', () => {
     const shippedVideos = SHIPPED_VIDEOS[language].map(({ id, durationSec }) => ({

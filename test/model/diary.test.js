@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildCsvFiles } from '../../actions/export/exportCsv';
 import { createFakeClock } from '../../dev/fakes/clock';
 import { saveTemplate } from '../../dev/scenarios/saveTemplate';
-import { createTranslator } from '../../i18n';
+import { createI18n } from '../../i18n';
 import { createFormatter } from '../../lib/createFormatter';
 import { readPhotos } from '../support/backups';
 import { createTestDiary } from '../support/createTestDiary';
@@ -19,7 +19,7 @@ import { closeAllDatabases } from '../support/sqlite';
 const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 20);
 const COMMANDS = [...MODULE_COMMANDS, ...ENTRY_COMMANDS, ...FINDING_COMMANDS, ...DEVICE_COMMANDS];
 
-const t = createTranslator('en');
+const { t } = createI18n('en');
 
 function sortListCells(row) {
   const sortCell = (cell) => cell.split(' | ').sort().join(' | ');

@@ -1,4 +1,4 @@
-const { createTranslator } = require('../../../i18n');
+const { createI18n } = require('../../../i18n');
 const { chooseFiles, pickDateTime } = require('../../support/preview');
 
 const TOAST_DURATION_MILLISECONDS = 10_000;
@@ -24,7 +24,7 @@ const escapeRegExp = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
  * which must start its accessible name, inside the topmost dialog if one is open.
  */
 function createDriver(page, language) {
-  const t = createTranslator(language);
+  const { t } = createI18n(language);
 
   async function findControl(role, name) {
     await waitUntilIdle(page);
