@@ -155,6 +155,7 @@ test('does not write the condition as an entry value', async () => {
 
 test.each([
   { kind: 'module', code: 'pain', label: 'Pain', field_type: 'scale', min: '0', max: '10' },
+  { kind: 'module', code: 'sleep', unit: 'min', min: '0', max: '1440' },
   { kind: 'module', code: 'woke_at', unit: 'hour of day' },
   { kind: 'module', code: 'custom_<n>', description: expect.stringContaining('never pool') },
   { kind: 'option', parent: 'eating', code: 'usual', label: 'As usual' },
@@ -176,10 +177,11 @@ test('escapes text that a spreadsheet would evaluate', async () => {
   expect(await readFile(filePath, 'utf8')).toBe("label,min\n'=1+1,-1\n");
 });
 
-test('refuses an existing output directory', async () => {
+test('refuses an existing output directory and does not remove it', async () => {
   await mkdir(outputDirectory);
 
   await expect(exportDataset(database.url, outputDirectory)).rejects.toThrow('EEXIST');
+  expect(existsSync(outputDirectory)).toBe(true);
 });
 
 test('leaves no partial export when the connection is lost', async () => {
