@@ -58,3 +58,15 @@ test('maximumDate includes the whole of its local day', async () => {
 
   expect(nativeProps.maximumDate).toEqual(new Date('2027-01-14T10:59:00Z'));
 });
+
+if (Platform.OS === 'ios') {
+  test('a value after maximumDate is confirmed as maximumDate', async () => {
+    const { nativeProps, confirmInstant } = await openPicker({
+      mode: 'date',
+      value: '2027-02-01',
+      maximumDate: '2027-01-14',
+    });
+
+    expect(confirmInstant(nativeProps.value)).toBe('2027-01-14');
+  });
+}

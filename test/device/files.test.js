@@ -101,6 +101,15 @@ test('a reader returns the chunks of a writer, and fewer bytes at the end', asyn
   ]);
 });
 
+test('a writer appends each chunk to a content: URI', async () => {
+  const writeSpy = jest.spyOn(File.prototype, 'write').mockImplementation();
+  const writer = await files.openWriter('content://documents/backup.okapi');
+
+  await writer.write(Uint8Array.of(1, 2));
+
+  expect(writeSpy.mock.calls).toEqual([[Uint8Array.of(1, 2), { append: true }]]);
+});
+
 test('a second file of the same name in the picked directory gets a number', async () => {
   const { parentDirectory } = createFile(Paths.document, 'picked', 'backup.okapi');
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(parentDirectory);

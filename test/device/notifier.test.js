@@ -203,6 +203,12 @@ describe('a tap', () => {
     return listener;
   }
 
+  test('that launched the app is reported on subscription', () => {
+    mockSystem.lastResponse = createResponse(1000);
+
+    expect(subscribeToTaps()).toHaveBeenCalledTimes(1);
+  });
+
   test('that launched the app is reported once, even if it also arrives as an event', () => {
     mockSystem.lastResponse = createResponse(1000);
 

@@ -52,7 +52,7 @@ test('a photo is re-encoded, and the copy with its metadata is deleted', async (
   expect(new File(ORIGINAL_URI).exists).toBe(false);
 });
 
-test('a picker that ignores the limit is cut to it', async () => {
+test('the result of a picker that ignores the limit is truncated', async () => {
   selectPhotos([800, 600], [800, 600], [800, 600]);
 
   expect(await photoPicker.pickPhotos(2)).toHaveLength(2);

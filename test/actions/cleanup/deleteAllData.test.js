@@ -5,10 +5,8 @@ import path from 'node:path';
 
 import { deleteAllData } from '../../../actions/cleanup/deleteAllData';
 import { finishCleanup } from '../../../actions/cleanup/finishCleanup';
-import { upsertFinding } from '../../../db/findings';
 import { getProfile } from '../../../db/profile';
 import { getSettings } from '../../../db/settings';
-import { createFinding } from '../../../lib/findings/createFinding';
 import {
   createBackupBytes,
   createFilledDiary,
@@ -16,6 +14,7 @@ import {
   restoreBytes,
 } from '../../support/backups';
 import { createTestDiary } from '../../support/createTestDiary';
+import { storeFinding } from '../../support/findings';
 import { closeAllDatabases } from '../../support/sqlite';
 
 const MARKER = 'marker7f3a';
@@ -110,12 +109,8 @@ test('a retried cleanup keeps the photos of the new diary', async () => {
   const services = await createFilledDiary();
   jest.spyOn(services.files, 'remove').mockRejectedValueOnce(new Error('EBUSY'));
   expect(await deleteAllData(services)).toBe(false);
-  const attachments = [{ id: 'a', fileName: 'new.jpg' }];
-  const finding = { id: 'f', type: 'other', title: 'New', startAt: '2027-01-14T10:00:00+01:00' };
   await services.files.writeBytes('photos', 'new.jpg', [9]);
-  await services.database.write((connection) =>
-    upsertFinding(connection, createFinding({ ...finding, attachments })),
-  );
+  await storeFinding(services, { attachments: [{ id: 'a', fileName: 'new.jpg' }] });
 
   await finishCleanup(services);
 
@@ -129,4 +124,13 @@ test('finishCleanup keeps the cache on an ordinary launch', async () => {
   await finishCleanup(services);
 
   expect(services.files.contents.has(pendingPhotoUri)).toBe(true);
+});
+
+test('finishCleanup removes the exports on an ordinary launch', async () => {
+  const services = await createFilledDiary();
+  await services.files.writeText('exports', 'entries.csv', 'date');
+
+  await finishCleanup(services);
+
+  expect(await services.files.list('exports')).toEqual([]);
 });

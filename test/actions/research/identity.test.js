@@ -9,6 +9,7 @@ import { withdrawFromResearch } from '../../../actions/research/withdrawFromRese
 import { insertResearchIdentity } from '../../../db/research/identity';
 import { queueExistingRecords } from '../../../db/research/queue';
 import { hashParticipantId } from '../../../lib/research/credentials';
+import { createBackupBytes, restoreBytes } from '../../support/backups';
 import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';
 import { createResearchDiary, giveConsent, readResearchStatus } from '../../support/research';
@@ -63,6 +64,16 @@ describe('withdrawal', () => {
     expect((await readResearchStatus(services)).state).toBe('on');
   });
 
+  test('a second consent withdraws the ID of the first', async () => {
+    const services = await createResearchDiary();
+    const previousId = await readParticipantId(services);
+    await giveConsent(services);
+
+    await sendAllRequests(services);
+
+    expect(services.researchServer.listWithdrawnIds()).toEqual([previousId]);
+  });
+
   test('it completes although its database commit failed', async () => {
     const services = await createResearchDiary();
     await storeEntry(services, '2027-01-14', { pain: 1 });
@@ -89,7 +100,17 @@ describe('reinstall', () => {
     return { ...(await createDiary()), secureStorage };
   }
 
-  test('an active ID that iOS kept is neither used nor withdrawn', async () => {
+  test('an active ID that iOS kept is not reused', async () => {
+    const previousServices = await createResearchDiary();
+    const previousId = await readParticipantId(previousServices);
+    const services = await reinstallApp(previousServices);
+
+    await giveConsent(services);
+
+    expect(await readParticipantId(services)).not.toBe(previousId);
+  });
+
+  test('an active ID that iOS kept is not withdrawn', async () => {
     const services = await reinstallApp(await createResearchDiary());
     await giveConsent(services);
 
@@ -156,6 +177,21 @@ describe('restore', () => {
 
     expect(services.researchServer.requests).toEqual([]);
     expect((await readResearchStatus(services)).state).toBe('paused');
+  });
+
+  test('the values of the backup replace newer ones on the server', async () => {
+    const services = await createResearchDiary();
+    await storeEntry(services, '2027-01-14', { pain: 1 });
+    await sendAllRequests(services);
+    const bytes = await createBackupBytes(services);
+    await storeEntry(services, '2027-01-14', { pain: 9 });
+    await sendAllRequests(services);
+
+    await restoreBytes(services, bytes);
+    await resumeUploads(services);
+    await sendAllRequests(services);
+
+    expect(services.researchServer.listRecords()).toMatchObject([{ values: { pain: 1 } }]);
   });
 
   test('a restore that does not commit keeps the current ID active', async () => {

@@ -1,5 +1,5 @@
-import { uploadPendingBatches } from '../../../actions/research/uploadPendingBatches';
 import { getParticipantId } from '../../../actions/research/backupIdentity';
+import { uploadPendingBatches } from '../../../actions/research/uploadPendingBatches';
 import { createDiary } from '../../support/diary';
 import { removeEntry, storeEntry } from '../../support/entries';
 import { storeFinding } from '../../support/findings';

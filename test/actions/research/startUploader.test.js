@@ -214,6 +214,26 @@ describe('withdrawals', () => {
     expect(server.listWithdrawnIds()).toHaveLength(1);
   });
 
+  test('no withdrawal is attempted while the phone is offline', async () => {
+    await setConnected(false);
+
+    await withdrawFromResearch(services);
+    await waitUntilIdle();
+
+    expect(server.requests).toEqual([]);
+  });
+
+  test('the foreground retries a withdrawal without waiting for the delay', async () => {
+    server.addFaults({ type: 'loseRequest' });
+    await withdrawFromResearch(services);
+    await waitUntilIdle();
+
+    services.lifecycle.setState('active');
+    await waitUntilIdle();
+
+    expect(server.listWithdrawnIds()).toHaveLength(1);
+  });
+
   test('saving during the delay of a withdrawal sends no request', async () => {
     server.setOffline(true);
     await withdrawFromResearch(services);
@@ -223,4 +243,12 @@ describe('withdrawals', () => {
 
     expect(server.requests).toHaveLength(1);
   });
+});
+
+test('a stopped uploader sends nothing', async () => {
+  stopUploader();
+
+  await saveEntryAndWait();
+
+  expect(server.requests).toEqual([]);
 });

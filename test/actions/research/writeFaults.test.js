@@ -31,7 +31,10 @@ async function readStateAfterUploads(services) {
   const { state, sentCount, queuedCount, isWithdrawalPending } = await readResearchStatus(services);
   return {
     mode: (await services.database.read(getProfile)).mode,
-    ...{ state, sentCount, queuedCount, isWithdrawalPending },
+    state,
+    sentCount,
+    queuedCount,
+    isWithdrawalPending,
     serverRecordCount: services.researchServer.listRecords().length,
     savedValues: await readSavedValues(services),
   };

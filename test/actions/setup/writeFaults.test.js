@@ -1,7 +1,7 @@
 import { loadSetup } from '../../../actions/setup/loadSetup';
-import { saveSetup } from '../../../actions/setup/saveSetup';
+import { completeOnboarding, saveSetup } from '../../../actions/setup/saveSetup';
 import { listModules } from '../../../db/modules';
-import { createTranslator } from '../../../i18n';
+import { getSettings } from '../../../db/settings';
 import { editModule } from '../../../lib/modules/editModule';
 import {
   activateModule,
@@ -9,8 +9,10 @@ import {
   findModule,
   removeModule,
 } from '../../../lib/modules/setup';
+import { createTestDiary } from '../../support/createTestDiary';
 import { createDiary } from '../../support/diary';
 import { storeEntry } from '../../support/entries';
+import { createLocalization } from '../../support/localization';
 import { readTemplate } from '../../support/modules';
 import { listDistinctOutcomes } from '../../support/writeFaults';
 
@@ -28,8 +30,8 @@ async function changeSetup(services) {
   let setup = await services.database.read((connection) =>
     loadSetup(connection, { scope: 'daily' }),
   );
-  const values = { ...WATER, unit: 'l', min: null, max: null, options: [] };
-  setup = editModule(setup, findModule(setup, 'custom_1'), values, createTranslator('en'));
+  const fields = { ...WATER, unit: 'l', min: null, max: null, options: [] };
+  setup = editModule(setup, findModule(setup, 'custom_1'), fields, createLocalization().t);
   setup = removeModule(setup, 'custom_2');
   await saveSetup(services, activateModule(deactivateModule(setup, 'pain'), 'mood'));
 }
@@ -72,3 +74,25 @@ test.each(['error', 'crash'])(
     ]);
   },
 );
+
+test('completeOnboarding stores nothing when any of its writes fails', async () => {
+  const outcomes = await listDistinctOutcomes({
+    mode: 'error',
+    createServices: createTestDiary,
+    runOperation: async (faultyServices) => {
+      const setup = await faultyServices.database.read((connection) =>
+        loadSetup(connection, { scope: 'daily' }),
+      );
+      await completeOnboarding(faultyServices, setup);
+    },
+    readState: async ({ database }) => ({
+      moduleCount: (await database.read(listModules)).length,
+      isOnboarded: (await database.read(getSettings)).isOnboarded,
+    }),
+  });
+
+  expect(outcomes).toEqual([
+    { isRejected: true, state: { moduleCount: 0, isOnboarded: false } },
+    { isRejected: false, state: { moduleCount: 5, isOnboarded: true } },
+  ]);
+});

@@ -12,7 +12,7 @@ test.each([
   expect(hasUnsavedChanges(form, savedForm)).toBe(expectedResult);
 });
 
-test('getRepeatedInputs leaves out options that were archived since', () => {
+test('getRepeatedInputs omits options that were archived since', () => {
   const options = [
     { code: 'head', isArchived: false },
     { code: 'belly', isArchived: true },
@@ -25,4 +25,10 @@ test('getRepeatedInputs leaves out options that were archived since', () => {
   expect(getRepeatedInputs(modules, {}, { area: 'belly', areas: ['head', 'belly'] })).toEqual({
     areas: ['head'],
   });
+});
+
+test('getRepeatedInputs does not replace the answer 0', () => {
+  const modules = ['pain', 'mood'].map((id) => ({ id, fieldType: 'scale', isRepeatable: true }));
+
+  expect(getRepeatedInputs(modules, { pain: 0 }, { pain: 7, mood: 4 })).toEqual({ mood: 4 });
 });

@@ -9,7 +9,6 @@ import {
   createFindingForm,
   toFindingForm,
 } from '../../../lib/findings/findingForm';
-import { formatFindingDuration } from '../../../lib/findings/formatFindingDuration';
 import { parseFindingForm } from '../../../lib/findings/parseFindingForm';
 import { createLabRow } from '../../../lib/labs/labRow';
 import { toTimestamp } from '../../../lib/timestamps';
@@ -17,7 +16,7 @@ import { createLocalization } from '../../support/localization';
 
 const NOW = '2027-01-14T10:00:00+01:00';
 const TIME_ZONE = 'Europe/Berlin';
-const { t, formatter } = createLocalization();
+const { formatter } = createLocalization();
 const NEW_FORM = createFindingForm(
   { id: 'id', type: 'episode', now: NOW, episodeName: 'Seizure' },
   formatter,
@@ -63,6 +62,19 @@ test.each([
 
 test('parseFindingForm accepts a title of 120 characters outside the BMP', () => {
   expect(parseForm({ ...NEW_FORM, title: '🤒'.repeat(120) }).errors).toEqual({});
+});
+
+test('parseFindingForm accepts a visit in the future', () => {
+  const form = { ...NEW_FORM, type: 'visit', startAt: '2027-02-01T08:00:00+01:00' };
+
+  expect(parseForm(form).errors).toEqual({});
+});
+
+test('parseFindingForm accepts saved times after the clock was set back before them', () => {
+  const form = toFindingForm(SHORT_EPISODE, [], formatter);
+  const context = { savedFinding: SHORT_EPISODE, now: '2027-01-13T10:00:00+01:00' };
+
+  expect(parseForm(form, context).errors).toEqual({});
 });
 
 test('parseFindingForm refuses a future visit that becomes an episode', () => {
@@ -167,15 +179,4 @@ test('an unedited form returns its finding in any time zone and language', () =>
   );
 
   fc.assert(property);
-});
-
-test.each([
-  [0, '0 s'],
-  [40, '40 s'],
-  [120, '2 min'],
-  [150, '2 min 30 s'],
-  [50_420, '14 h'],
-  [172_800, '2 days'],
-])('formatFindingDuration formats %s seconds as %s', (secondCount, expected) => {
-  expect(formatFindingDuration(secondCount, formatter, t)).toBe(expected);
 });

@@ -37,6 +37,12 @@ test('the repeat dose follows a dose change made since the last dose', () => {
   expect(getRepeatDose(medicine, [LAST_DOSE], TODAY).amount).toBe(750);
 });
 
+test('the repeat dose follows a dose change made on the day of the last dose', () => {
+  const medicine = createMedicine('b', { amount: 750, startDate: '2027-01-02' });
+
+  expect(getRepeatDose(medicine, [LAST_DOSE], TODAY).amount).toBe(750);
+});
+
 test('the medicine taken last is offered first', () => {
   const doses = listRepeatDoses([createMedicine('a'), createMedicine('b')], [LAST_DOSE], TODAY);
 
@@ -45,6 +51,12 @@ test('the medicine taken last is offered first', () => {
 
 test('a stopped medicine is not offered', () => {
   expect(listRepeatDoses([createMedicine('a', { endDate: '2027-01-13' })], [], TODAY)).toEqual([]);
+});
+
+test('a medicine is still offered on its last day', () => {
+  const doses = listRepeatDoses([createMedicine('a', { endDate: TODAY })], [], TODAY);
+
+  expect(doses).toMatchObject([{ medicineId: 'a' }]);
 });
 
 test('an unedited time keeps the offset at which it was recorded', () => {

@@ -1,11 +1,11 @@
-import { createTranslator } from '../../../i18n';
 import {
   getConditionLabel,
   getEpisodeName,
   listMissingStarterKeys,
 } from '../../../lib/modules/conditions';
+import { createLocalization } from '../../support/localization';
 
-const t = createTranslator('en');
+const { t } = createLocalization();
 
 test.each([
   ['dravet_syndrome', null, 'Dravet syndrome'],

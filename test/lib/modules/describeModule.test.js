@@ -1,11 +1,11 @@
-import { createTranslator } from '../../../i18n';
 import { createCatalogModule, createCustomModule } from '../../../lib/modules/definitions';
 import { describeModule } from '../../../lib/modules/describeModule';
+import { createLocalization } from '../../support/localization';
 
-const t = createTranslator('en');
+const { t } = createLocalization();
 
 test('a catalog scale has its translated label and end labels', () => {
-  expect(describeModule(createCatalogModule('pain'), createTranslator('de'))).toMatchObject({
+  expect(describeModule(createCatalogModule('pain'), createLocalization('de').t)).toMatchObject({
     label: 'Schmerzen',
     lowLabel: 'Keine',
     highLabel: 'Stärkste vorstellbare',

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { FIELD_TYPE_ICONS } from '../../../constants/fieldTypes';
 import { MODULE_CATALOG } from '../../../constants/moduleCatalog';
-import { createTranslator } from '../../../i18n';
 import { createCustomModule } from '../../../lib/modules/definitions';
 import { describeModule } from '../../../lib/modules/describeModule';
 import { editModule, findAmbiguousRenames } from '../../../lib/modules/editModule';
 import { createSetup, findModule, listActiveModules } from '../../../lib/modules/setup';
+import { createLocalization } from '../../support/localization';
 
-const t = createTranslator('en');
+const { t } = createLocalization();
 const water = createCustomModule('custom_1', 'daily', {
   label: 'Water',
   fieldType: 'number',
@@ -19,14 +19,14 @@ function buildSetup(activeKeys, usedKeys = []) {
   return createSetup({ scope: 'daily', storedModules: [water], activeKeys, usedKeys });
 }
 
-function buildValues(module, changes) {
+function buildFields(module, changes) {
   const { label, fieldType, unit, min, max, options } = describeModule(module, t);
   return { label, fieldType, unit, min, max, options, ...changes };
 }
 
 function applyEdit(setup, key, changes, decisions) {
   const original = findModule(setup, key);
-  return editModule(setup, original, buildValues(original, changes), t, decisions);
+  return editModule(setup, original, buildFields(original, changes), t, decisions);
 }
 
 describe('editModule', () => {
@@ -135,15 +135,15 @@ describe('editModule', () => {
 
 describe('findAmbiguousRenames', () => {
   test.each([
-    ['a used custom module', 'custom_1', ['custom_1'], {}, true],
-    ['an unused catalog module', 'pain', [], {}, true],
-    ['an unused custom module', 'custom_1', [], {}, false],
-    ['a module that a new type replaces', 'pain', ['pain'], { fieldType: 'text' }, false],
-  ])('isLabelRenamed for %s', (_description, key, usedKeys, changes, expected) => {
+    ['a used custom module', true, 'custom_1', ['custom_1'], {}],
+    ['an unused catalog module', true, 'pain', [], {}],
+    ['an unused custom module', false, 'custom_1', [], {}],
+    ['a module that a new type replaces', false, 'pain', ['pain'], { fieldType: 'text' }],
+  ])('isLabelRenamed for %s is %s', (_, expected, key, usedKeys, changes) => {
     const setup = buildSetup([key], usedKeys);
     const original = findModule(setup, key);
-    const values = buildValues(original, { label: 'Itching', ...changes });
+    const fields = buildFields(original, { label: 'Itching', ...changes });
 
-    expect(findAmbiguousRenames(setup, original, values, t).isLabelRenamed).toBe(expected);
+    expect(findAmbiguousRenames(setup, original, fields, t).isLabelRenamed).toBe(expected);
   });
 });

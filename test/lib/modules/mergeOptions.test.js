@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { createTranslator } from '../../../i18n';
 import { createCatalogModule } from '../../../lib/modules/definitions';
 import { mergeOptions } from '../../../lib/modules/mergeOptions';
+import { createLocalization } from '../../support/localization';
 
-const t = createTranslator('en');
+const { t } = createLocalization();
 const mild = { code: 'option_1', label: 'Mild', isArchived: false };
 const strong = { code: 'option_2', label: 'Strong', isArchived: false };
 

@@ -3,11 +3,13 @@ import {
   addCustomModule,
   createSetup,
   deactivateModule,
+  findModule,
   groupInactiveModules,
   hasSetupChanges,
   moveModule,
   rebaseSetup,
   removeModule,
+  updateModule,
 } from '../../../lib/modules/setup';
 
 function buildSetup(activeKeys, usedKeys = []) {
@@ -20,7 +22,7 @@ const listWeightKeys = (modules) =>
 test.each([
   [0, 2, ['sleep', 'mood', 'pain']],
   [2, 0, ['mood', 'pain', 'sleep']],
-])('moveModule from index %i to %i', (fromIndex, toIndex, expectedKeys) => {
+])('moveModule from index %i to %i gives %j', (fromIndex, toIndex, expectedKeys) => {
   expect(moveModule(buildSetup(['pain', 'sleep', 'mood']), fromIndex, toIndex).activeKeys).toEqual(
     expectedKeys,
   );
@@ -73,4 +75,19 @@ test('rebaseSetup keeps unsaved changes and appends the newly stored modules', (
   );
 
   expect(activeKeys).toEqual(['pain', 'custom_1', 'naps']);
+});
+
+describe('rebaseSetup after pain was stored with a new label', () => {
+  const previousSetup = buildSetup(['pain']);
+  const renamePain = (label) =>
+    updateModule(previousSetup, { ...findModule(previousSetup, 'pain'), label });
+
+  test.each([
+    ['takes the stored label if the draft has not edited pain', previousSetup, 'Stored'],
+    ["keeps the draft's own label", renamePain('Typed'), 'Typed'],
+  ])('%s', (_, draftSetup, expectedLabel) => {
+    const setup = rebaseSetup(draftSetup, previousSetup, renamePain('Stored'));
+
+    expect(findModule(setup, 'pain').label).toBe(expectedLabel);
+  });
 });
