@@ -26,7 +26,7 @@ module.exports = defineConfig({
     trace: 'retain-on-failure',
   },
   webServer: [
-    { command: `node scripts/serve-preview.js ${PREVIEW_PORT}`, port: PREVIEW_PORT },
+    { command: `node scripts/serve-preview.mjs ${PREVIEW_PORT}`, port: PREVIEW_PORT },
     {
       command: 'npm run dev --prefix server',
       url: `${API_URL}/health`,

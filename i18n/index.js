@@ -24,8 +24,3 @@ export function createI18n(language) {
   });
   return i18n;
 }
-
-/** Returns the t function of language, for code outside React. */
-export function createTranslator(language) {
-  return createI18n(language).t;
-}

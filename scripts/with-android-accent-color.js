@@ -1,3 +1,4 @@
+// CommonJS, because Expo loads a config plugin with require.
 const {
   AndroidConfig: { Colors, Styles },
   withAndroidColors,

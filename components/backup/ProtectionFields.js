@@ -10,14 +10,13 @@ import { PasswordField } from './PasswordField';
 /**
  * @param {object} props
  * @param {{isProtected: boolean, password: string, repetition: string}} props.form
- * @param {{password?: string, repetition?: string}} props.errors Error codes.
+ * @param {Record<string, import('../../lib/values/toFormError').FormError>} props.errors
  */
 export function ProtectionFields({ form, errors, onChange }) {
   const { t } = useTranslation();
   const passwordRef = useRef(null);
   const repetitionRef = useRef(null);
-  const lengthRule = { minLength: MIN_PASSWORD_LENGTH };
-  const formatError = (code) => code && t(`backup.passwordErrors.${code}`, lengthRule);
+  const formatError = (error) => error && t(error.key, error);
 
   // Focus scrolls the invalid field into view.
   useEffect(() => {
@@ -40,7 +39,7 @@ export function ProtectionFields({ form, errors, onChange }) {
           <PasswordField
             ref={passwordRef}
             label={t('backup.password')}
-            hint={t('backup.passwordHint', lengthRule)}
+            hint={t('backup.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
             autoComplete="new-password"
             returnKeyType="next"
             submitBehavior="submit"

@@ -1,8 +1,9 @@
 import { MIN_PASSWORD_LENGTH } from '../../constants/backup';
 
-/** @returns {{password?: 'tooShort', repetition?: 'mismatch'}} An error code per invalid field. */
+/** @returns {Record<string, import('../values/toFormError').FormError>} By field name. */
 export function validatePassword(password, repetition) {
-  if (password.length < MIN_PASSWORD_LENGTH) return { password: 'tooShort' };
-  if (password !== repetition) return { repetition: 'mismatch' };
-  return {};
+  if (password.length < MIN_PASSWORD_LENGTH) {
+    return { password: { key: 'backup.passwordErrors.tooShort', minLength: MIN_PASSWORD_LENGTH } };
+  }
+  return password === repetition ? {} : { repetition: { key: 'backup.passwordErrors.mismatch' } };
 }

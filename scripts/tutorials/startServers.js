@@ -35,7 +35,7 @@ export async function startServers(workDirectory) {
   };
   const stdio = ['ignore', 'ignore', 'inherit'];
   const children = [
-    spawn(process.execPath, ['scripts/serve-preview.js', PREVIEW_PORT], { stdio }),
+    spawn(process.execPath, ['scripts/serve-preview.mjs', PREVIEW_PORT], { stdio }),
     spawn(process.execPath, ['src/commands/dev.js'], { cwd: 'server', env, stdio: 'inherit' }),
   ];
   const stopServers = () => children.forEach((child) => child.kill());

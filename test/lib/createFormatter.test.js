@@ -1,9 +1,9 @@
-import { createTranslator } from '../../i18n';
+import { createI18n } from '../../i18n';
 import { createFormatter } from '../../lib/createFormatter';
 
 function createLocalFormatter(language, regionCode) {
   const locale = { language, regionCode, uses24HourClock: regionCode !== 'US' };
-  return createFormatter(locale, createTranslator(language));
+  return createFormatter(locale, createI18n(language).t);
 }
 
 test.each([

@@ -1,13 +1,12 @@
 // Fails unless dist/ holds a Hermes bundle for each platform, built from production code only.
-const assert = require('node:assert/strict');
-const fs = require('node:fs');
-const path = require('node:path');
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../dist');
+const OUTPUT_DIRECTORY = new URL('../dist/', import.meta.url);
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|e2e|benchmarks)\//;
 
-const readFile = (name) => fs.readFileSync(path.join(OUTPUT_DIRECTORY, name));
+const readFile = (name) => fs.readFileSync(new URL(name, OUTPUT_DIRECTORY));
 const { fileMetadata } = JSON.parse(readFile('metadata.json'));
 
 for (const platform of ['ios', 'android']) {
