@@ -28,8 +28,9 @@ export function EvaluationScreen({ navigation }) {
   const [{ dayCount, customRange }, setSelection] = useState({ dayCount: DEFAULT_DAY_COUNT });
   const range = customRange ?? getTrailingDays(dayCount, today);
   const rangeError = findRangeError(range, today);
-  const query = useEvaluation(rangeError ? null : range);
+  // Queries run in this order. The visit's shortcut moves the date fields, so it comes first.
   const lastVisitDate = useQuery(getLastVisitDate, today).data;
+  const query = useEvaluation(rangeError ? null : range);
   const [startExport, exportStep] = useReportExport(range);
   const evaluation = query.data?.isEmpty ? null : query.data;
 
