@@ -56,6 +56,22 @@ export async function listInvariantViolations(connection) {
   return rows.map((row) => row.violation);
 }
 
+/** Lists each value that an entry or a finding holds for moduleId, once. */
+export async function listDistinctValues(connection, moduleId) {
+  const rows = await connection.getAllAsync(
+    `SELECT value FROM entry_values WHERE module_id = ?1
+     UNION
+     SELECT value FROM finding_values WHERE module_id = ?1`,
+    [moduleId],
+  );
+  return rows.map((row) => JSON.parse(row.value));
+}
+
+export async function listDraftInputs(connection) {
+  const rows = await connection.getAllAsync('SELECT inputs FROM entry_drafts');
+  return rows.map((row) => JSON.parse(row.inputs));
+}
+
 /**
  * Tells whether a record last changed after startTimestamp and no later than endDate.
  * @param {string | null} startTimestamp null for no lower bound.

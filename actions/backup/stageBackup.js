@@ -1,10 +1,11 @@
-import { listInvariantViolations, renameAttachmentFile } from '../../db/backup';
+import { renameAttachmentFile } from '../../db/backup';
 import { listAttachmentFileNames } from '../../db/findingChildren';
 import { deleteFindingDraft } from '../../db/findingDrafts';
 import { migrateDatabase } from '../../db/migrate';
 import { MIGRATIONS } from '../../db/migrations';
 import { replaceAllRows, SchemaMismatchError } from '../../db/tableRows';
 import { BackupError } from '../../lib/backup/BackupError';
+import { assertValidDiary } from './assertValidDiary';
 import { readBackup } from './readBackup';
 
 // SQLite words every rejected row in one of these ways. A full disk is not the file's fault.
@@ -54,8 +55,7 @@ export async function stageBackup(services, staging, backup, onProgress) {
   await migrateDatabase(staging);
 
   await staging.write(async (connection) => {
-    const violations = await listInvariantViolations(connection);
-    if (violations.length > 0) throw new BackupError('invalidContents', violations.join('; '));
+    await assertValidDiary(connection);
 
     // This draft is the input of an editor that was open, and its photos are not in the file.
     await deleteFindingDraft(connection);

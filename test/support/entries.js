@@ -1,5 +1,5 @@
 import { deleteEntry, listEntries, upsertEntry } from '../../db/entries';
-import { listDrafts } from '../../db/entryDrafts';
+import { listDrafts, upsertDraft } from '../../db/entryDrafts';
 import { listModules } from '../../db/modules';
 import { getCurrentTemplate } from '../../db/templates';
 import { convertKeysToIds } from './modules';
@@ -15,6 +15,18 @@ export function storeEntry(services, date, valuesByKey, note = '') {
       note,
       values: await convertKeysToIds(connection, valuesByKey),
       createdAt: `${date}T20:00:00+01:00`,
+      updatedAt: `${date}T20:00:00+01:00`,
+    }),
+  );
+}
+
+export function storeDraft(services, date, inputsByKey, note = '') {
+  return services.database.write(async (connection) =>
+    upsertDraft(connection, {
+      date,
+      templateVersionId: (await getCurrentTemplate(connection, 'daily')).id,
+      note,
+      inputs: await convertKeysToIds(connection, inputsByKey),
       updatedAt: `${date}T20:00:00+01:00`,
     }),
   );
