@@ -1,4 +1,4 @@
-import { foldText } from '../lib/foldText';
+import { buildSearchText } from './searchText';
 
 /**
  * The saved state of one date. values is keyed by module ID and omits unanswered modules.
@@ -41,21 +41,13 @@ export async function getEntry(connection, date) {
   return row && toEntry(row);
 }
 
-async function buildSearchText(connection, entry) {
-  const textModules = await connection.getAllAsync(
-    "SELECT id FROM modules WHERE field_type = 'text'",
-  );
-  const textValues = textModules.map((module) => entry.values[module.id] ?? '');
-  return foldText([entry.note, ...textValues].join(' '));
-}
-
 /**
  * Stores entry and replaces its values. An existing entry of the same date keeps its id and
  * createdAt.
  * @param {Entry} entry
  */
 export async function upsertEntry(connection, entry) {
-  const searchText = await buildSearchText(connection, entry);
+  const searchText = await buildSearchText(connection, [entry.note], entry.values);
   await connection.runAsync(
     `INSERT INTO entries (id, date, template_version_id, note, search_text, created_at, updated_at)
      VALUES (?, ?, ?, ?, ?, ?, ?)

@@ -1,6 +1,6 @@
 import { addDays } from '../lib/dates';
-import { foldText } from '../lib/foldText';
 import { replaceFindingChildren } from './findingChildren';
+import { buildSearchText } from './searchText';
 
 /** @typedef {import('../lib/findings/createFinding').Finding} Finding */
 
@@ -94,6 +94,8 @@ export function deleteFinding(connection, findingId) {
  */
 export async function upsertFinding(connection, finding) {
   const labNames = finding.labValues.map((labValue) => labValue.name);
+  const texts = [finding.title, finding.description, ...labNames];
+  const searchText = await buildSearchText(connection, texts, finding.values);
   await connection.runAsync(
     `INSERT INTO findings (id, type, title, description, start_at, end_at, is_ongoing, severity,
        episode_count, search_text, created_at, updated_at)
@@ -113,7 +115,7 @@ export async function upsertFinding(connection, finding) {
       Number(finding.isOngoing),
       finding.severity,
       finding.episodeCount,
-      foldText([finding.title, finding.description, ...labNames].join(' ')),
+      searchText,
       finding.createdAt,
       finding.updatedAt,
     ],

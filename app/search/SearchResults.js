@@ -23,8 +23,8 @@ export const SearchResults = memo(function SearchResults({
 
   const openResult = useCallback(
     ({ kind, id, occurredAt }) => {
-      if (kind === 'entry') navigation.navigate('EntryEditor', { date: occurredAt });
-      else navigation.navigate('FindingEditor', { findingId: id });
+      if (kind === 'finding') navigation.navigate('FindingEditor', { findingId: id });
+      else navigation.navigate('EntryEditor', { date: occurredAt });
     },
     [navigation],
   );

@@ -12,7 +12,7 @@ import { HighlightedText } from './HighlightedText';
 export const SearchResultRow = memo(function SearchResultRow({ result, terms, onPress }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isEntry = result.kind === 'entry';
+  const isEntry = result.kind !== 'finding';
   const { icon, color } = isEntry ? ENTRY_APPEARANCE : FINDING_TYPES[result.findingType];
   const date = formatter.formatDate(getDatePart(result.occurredAt), 'medium');
   return (
@@ -27,7 +27,9 @@ export const SearchResultRow = memo(function SearchResultRow({ result, terms, on
         )
       }
       subtitle={
-        isEntry ? t('search.entry') : `${date} · ${t(`findings.types.${result.findingType}`)}`
+        isEntry
+          ? t(`search.${result.kind}`)
+          : `${date} · ${t(`findings.types.${result.findingType}`)}`
       }
       onPress={() => onPress(result)}
     >

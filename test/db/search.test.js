@@ -1,7 +1,8 @@
 import { searchRecords } from '../../db/search';
+import { saveTemplate } from '../../dev/scenarios/saveTemplate';
 import { parseSearchTerms } from '../../lib/search/searchTerms';
 import { createDiary } from '../support/diary';
-import { storeEntry } from '../support/entries';
+import { storeDraft, storeEntry } from '../support/entries';
 import { createLabValue, storeFinding } from '../support/findings';
 
 let services;
@@ -16,7 +17,7 @@ function searchDiary(query, parameters) {
 const storeNote = (date, note) => storeEntry(services, date, { pain: 1 }, note);
 
 beforeEach(async () => {
-  services = await createDiary({ dailyItems: ['pain', 'free_note'] });
+  services = await createDiary({ dailyItems: ['pain', 'free_note', 'temperature_c'] });
 });
 
 test.each([
@@ -56,11 +57,63 @@ test('a finding is found by a lab name', async () => {
   ]);
 });
 
+test('an episode is found by a text answer', async () => {
+  await saveTemplate(services, 'episode', [{ label: 'Place', fieldType: 'text' }]);
+  await storeFinding(services, { description: 'Sudden', values: { custom_1: 'In der Küche' } });
+
+  expect(await searchDiary('KÜCHE')).toMatchObject([
+    { kind: 'finding', text: 'Sudden · In der Küche' },
+  ]);
+});
+
+test('a draft is found by terms from its note and a text answer', async () => {
+  await storeDraft(services, '2027-01-10', { free_note: 'New "shoes"' }, 'Füße müde');
+
+  expect(await searchDiary('FÜSSE shoes')).toMatchObject([
+    { kind: 'draft', occurredAt: '2027-01-10', text: 'Füße müde · New "shoes"' },
+  ]);
+});
+
+test('a draft is not found by a typed number', async () => {
+  await storeDraft(services, '2027-01-10', { temperature_c: '38.5' }, 'Fever');
+
+  expect(await searchDiary('fever 38')).toEqual([]);
+});
+
 test.each([
-  ['all', ['finding', 'entry']],
-  ['entries', ['entry']],
+  ['fever', ['draft']],
+  ['evening', ['draft']],
+  ['morning', ['entry']],
+])('a changed entry gives for %s the results %j', async (query, expectedKinds) => {
+  await storeNote('2027-01-10', 'Fever in the morning');
+  await storeDraft(services, '2027-01-10', {}, 'Fever in the evening');
+
+  expect((await searchDiary(query)).map(({ kind }) => kind)).toEqual(expectedKinds);
+});
+
+test('pages continue without a gap or repetition across drafts', async () => {
+  await storeFinding(services, { startAt: '2027-01-12T06:00:00+01:00' });
+  await storeDraft(services, '2027-01-12', {}, 'Fever');
+  await storeNote('2027-01-11', 'Fever');
+  await storeDraft(services, '2027-01-10', {}, 'Fever');
+
+  const firstPage = await searchDiary('fever', { limit: 2 });
+  const secondPage = await searchDiary('fever', { limit: 2, after: firstPage[1] });
+
+  expect([...firstPage, ...secondPage].map(({ occurredAt }) => occurredAt)).toEqual([
+    '2027-01-12T06:00:00+01:00',
+    '2027-01-12',
+    '2027-01-11',
+    '2027-01-10',
+  ]);
+});
+
+test.each([
+  ['all', ['finding', 'entry', 'draft']],
+  ['entries', ['entry', 'draft']],
   ['findings', ['finding']],
 ])('the scope %s gives %j', async (scope, expectedKinds) => {
+  await storeDraft(services, '2027-01-09', {}, 'Fever');
   await storeNote('2027-01-10', 'Fever');
   await storeFinding(services, { title: 'Fever' });
 

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { addDays } from '../../../lib/dates';
 import { enterText, pressButton, pressControl } from '../../support/controls';
 import { createDiary } from '../../support/diary';
-import { storeEntry } from '../../support/entries';
+import { storeDraft, storeEntry } from '../../support/entries';
 import { storeFinding } from '../../support/findings';
 import { flushPromises, renderApp } from '../../support/renderApp';
 
@@ -47,6 +47,16 @@ test('an entry result opens that entry', async () => {
   await pressButton(/Starke Übelkeit/);
 
   expect(await screen.findByRole('radio', { name: 'Pain 4' })).toBeChecked();
+});
+
+test('a draft result says that it is a draft and opens it', async () => {
+  await storeDraft(services, '2027-01-11', { pain: 7 }, 'Dizzy');
+  await openSearch();
+  await enterText('Search', 'dizzy');
+
+  await pressButton(/Draft of a diary entry/);
+
+  expect(await screen.findByRole('radio', { name: 'Pain 7' })).toBeChecked();
 });
 
 test('a finding result opens that finding', async () => {
