@@ -29,7 +29,7 @@ import { useFindingEditor } from './useFindingEditor';
 const TYPES_WITH_SEVERITY = ['episode', 'other'];
 
 /** data is the result of loadFindingEditor. */
-export function FindingEditor({ data, initialForm, unchangedForm }) {
+export function FindingEditor({ data, initialDraft, unchangedDraft }) {
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
   const episodeName = getEpisodeName(useProfile(), t);
@@ -42,8 +42,8 @@ export function FindingEditor({ data, initialForm, unchangedForm }) {
   );
   const { scrollRef, trackLayout, scrollToField } = useErrorScroll();
   const editor = useFindingEditor({
-    initialForm,
-    unchangedForm,
+    initialDraft,
+    unchangedDraft,
     savedFinding,
     modules,
     onInvalid: scrollToField,

@@ -10,6 +10,7 @@ import { useFormatter } from '../../context/FormatterContext';
 import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
 import { useInitialQuery } from '../../hooks/useQuery';
+import { convertFindingDraft } from '../../lib/findings/convertFindingDraft';
 import { changeEndMode, createFindingForm, toFindingForm } from '../../lib/findings/findingForm';
 import { getEpisodeName } from '../../lib/modules/conditions';
 import { getCurrentTimestamp } from '../../lib/timestamps';
@@ -21,20 +22,22 @@ function LoadedFindingEditor({ data, type, endMode }) {
   const { clock, createId } = useServices();
   const episodeName = getEpisodeName(useProfile(), t);
 
-  const [forms] = useState(() => {
+  const [drafts] = useState(() => {
     const now = getCurrentTimestamp(clock);
+    const { modules } = data.questions;
     const unchangedForm = data.savedFinding
-      ? toFindingForm(data.savedFinding, data.questions.modules, formatter)
+      ? toFindingForm(data.savedFinding, modules, formatter)
       : createFindingForm({ id: createId(), type: type ?? 'episode', now, episodeName }, formatter);
-    const form = data.draft ?? unchangedForm;
+    const unchangedDraft = convertFindingDraft(unchangedForm, modules, formatter);
+    const draft = data.draft ?? unchangedDraft;
     const timeZone = clock.getTimeZone();
     return {
-      unchangedForm,
-      initialForm: endMode ? changeEndMode(form, endMode, { now, timeZone }) : form,
+      unchangedDraft,
+      initialDraft: endMode ? changeEndMode(draft, endMode, { now, timeZone }) : draft,
     };
   });
 
-  return <FindingEditor data={data} {...forms} />;
+  return <FindingEditor data={data} {...drafts} />;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { attachPhotos, saveFindingDraft } from '../../actions/findings/findingDraft';
@@ -10,35 +10,47 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { convertFindingDraft } from '../../lib/findings/convertFindingDraft';
 import { parseFindingForm } from '../../lib/findings/parseFindingForm';
 import { getCurrentTimestamp } from '../../lib/timestamps';
 import { showToast } from '../../store/toastStore';
 
 /**
- * Holds the form of the finding editor, and mirrors each change in the draft.
+ * Holds the draft of the finding editor, and stores each change. The form is derived from the
+ * draft, so that its typed numbers follow a change of language.
  * @param {object} options
- * @param {object} options.initialForm
- * @param {object | null} options.unchangedForm The form that can be left without a question.
+ * @param {object} options.initialDraft
+ * @param {object | null} options.unchangedDraft The draft that can be left without a question.
  * @param {object | null} options.savedFinding
  * @param {object[]} options.modules All described modules of scope 'episode'.
  * @param {(fieldPath: string) => void} options.onInvalid Receives the first invalid field.
  */
-export function useFindingEditor({ initialForm, unchangedForm, savedFinding, modules, onInvalid }) {
+export function useFindingEditor({
+  initialDraft,
+  unchangedDraft,
+  savedFinding,
+  modules,
+  onInvalid,
+}) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const services = useServices();
   const confirmAction = useConfirm();
-  const [form, setForm] = useState(initialForm);
+  const [draft, setDraft] = useState(initialDraft);
+  const form = useMemo(
+    () => convertFindingDraft(draft, modules, formatter),
+    [draft, modules, formatter],
+  );
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const leaveScreen = useLeaveGuard(!isEqual(form, unchangedForm));
+  const leaveScreen = useLeaveGuard(!isEqual(draft, unchangedDraft));
 
   useEffect(() => {
-    if (form === initialForm) return;
+    if (draft === initialDraft) return;
     // The input is still on screen, and Save reports a write failure that persists.
-    saveFindingDraft(services, form).catch((error) =>
+    saveFindingDraft(services, draft).catch((error) =>
       console.warn('saveFindingDraft failed', error),
     );
-  }, [services, form, initialForm]);
+  }, [services, draft, initialDraft]);
 
   const isMountedRef = useRef(false);
   useEffect(() => {
@@ -49,13 +61,20 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
   }, []);
 
   // Stable, so that a keystroke does not render the memoized fields again.
-  const changeForm = useCallback(
-    (changes) => setForm((current) => ({ ...current, ...changes })),
-    [],
+  const updateForm = useCallback(
+    (getChanges) =>
+      setDraft((current) => {
+        const currentForm = convertFindingDraft(current, modules, formatter);
+        const nextForm = { ...currentForm, ...getChanges(currentForm) };
+        return convertFindingDraft(nextForm, modules, formatter);
+      }),
+    [modules, formatter],
   );
-  const changeInput = useCallback((moduleId, input) => {
-    setForm((current) => ({ ...current, inputs: { ...current.inputs, [moduleId]: input } }));
-  }, []);
+  const changeForm = useCallback((changes) => updateForm(() => changes), [updateForm]);
+  const changeInput = useCallback(
+    (moduleId, input) => updateForm(({ inputs }) => ({ inputs: { ...inputs, [moduleId]: input } })),
+    [updateForm],
+  );
 
   function parseForm() {
     const now = getCurrentTimestamp(services.clock);
@@ -65,12 +84,12 @@ export function useFindingEditor({ initialForm, unchangedForm, savedFinding, mod
 
   const [addPhotos, isAddingPhotos] = useAction(async (pickUris) => {
     // Android can end the process while the picker is open, and FindingRecovery needs a draft.
-    await saveFindingDraft(services, form);
+    await saveFindingDraft(services, draft);
     const uris = await pickUris();
     // Encoding takes seconds. If the user left meanwhile, attachPhotos would restore the draft.
     if (!isMountedRef.current) return;
-    const added = await attachPhotos(services, form, uris);
-    setForm((current) => ({ ...current, attachments: [...current.attachments, ...added] }));
+    const added = await attachPhotos(services, draft, uris);
+    updateForm(({ attachments }) => ({ attachments: [...attachments, ...added] }));
   }, 'findings.photos.failed');
 
   const [saveAndLeave, isSaving] = useAction(async (navigationAction) => {

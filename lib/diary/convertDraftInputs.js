@@ -1,13 +1,17 @@
-const swapSeparators = (text) => text.replace(/[.,]/g, (symbol) => (symbol === '.' ? ',' : '.'));
-
 /**
- * Converts the editor's inputs to those of a stored draft, and back. A draft holds typed numbers
- * as in a locale with a decimal point, so "1,125" keeps its meaning when the language changes.
+ * Converts a typed number from the editor's form to that of a stored draft, and back. A draft
+ * holds it as in a locale with a decimal point, so "1,125" keeps its meaning when the language
+ * changes.
  */
-export function convertDraftInputs(modules, inputs, { decimalSeparator }) {
-  if (decimalSeparator === '.') return inputs;
+export function convertDraftNumber(text, { decimalSeparator }) {
+  if (decimalSeparator === '.') return text;
+  return text.replace(/[.,]/g, (symbol) => (symbol === '.' ? ',' : '.'));
+}
+
+/** Applies convertDraftNumber to the inputs of the number modules. A cleared input is null. */
+export function convertDraftInputs(modules, inputs, formatter) {
   const numberInputs = modules
-    .filter((module) => module.fieldType === 'number' && module.id in inputs)
-    .map((module) => [module.id, swapSeparators(inputs[module.id])]);
+    .filter((module) => module.fieldType === 'number' && inputs[module.id])
+    .map((module) => [module.id, convertDraftNumber(inputs[module.id], formatter)]);
   return { ...inputs, ...Object.fromEntries(numberInputs) };
 }

@@ -5,7 +5,7 @@ import { createFinding } from './createFinding';
 import { addSeconds, splitSeconds, truncateToMinute } from './findingTimes';
 
 /**
- * A finding while it is edited. It is stored as JSON in a draft.
+ * A finding while it is edited. convertFindingDraft gives the draft that is stored as JSON.
  * @typedef {object} FindingForm
  * @property {string} id
  * @property {string} type
