@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { saveDose } from '../actions/medicines/saveDose';
@@ -8,25 +7,21 @@ import { deleteDose } from '../db/doses';
 import { formatAmount } from '../lib/medicines/formatDosage';
 import { showToast } from '../store/toastStore';
 import { useAction } from './useAction';
-
-// The write ends before the second tap of a double tap, and moves another medicine under it.
-const DOUBLE_TAP_MILLISECONDS = 600;
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Returns a handler that records a dose as taken now, offers Undo, and then calls onSaved. */
 export function useRepeatDose(onSaved) {
   const { t } = useTranslation();
   const services = useServices();
   const formatter = useFormatter();
-  const lastSaveTimeRef = useRef(-Infinity);
+  const { startGuard, guardHandler } = useDoubleTapGuard();
 
   const [undoDose] = useAction((doseId) =>
     services.database.write((connection) => deleteDose(connection, doseId)),
   );
   const [repeatDose] = useAction(async (dose) => {
-    const tapTime = services.clock.getNow().getTime();
-    if (Math.abs(tapTime - lastSaveTimeRef.current) < DOUBLE_TAP_MILLISECONDS) return;
     const doseId = await saveDose(services, dose);
-    lastSaveTimeRef.current = tapTime;
+    startGuard();
     services.haptics.signalSuccess();
     showToast({
       message: t('medicines.doseSaved', {
@@ -38,5 +33,5 @@ export function useRepeatDose(onSaved) {
     });
     onSaved?.();
   });
-  return repeatDose;
+  return guardHandler(repeatDose);
 }

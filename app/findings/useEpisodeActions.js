@@ -12,6 +12,7 @@ import { removeFinding } from '../../actions/findings/saveFinding';
 import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRepeatDose } from '../../hooks/useRepeatDose';
 import { formatFindingDuration } from '../../lib/findings/formatFindingDuration';
 import { countSecondsBetween, getTimePart } from '../../lib/timestamps';
@@ -25,10 +26,13 @@ export function useEpisodeActions(episodeName) {
   const services = useServices();
   const [runUndo] = useAction((undoChange) => undoChange());
   const repeatDose = useRepeatDose();
+  const { startGuard, guardHandler } = useDoubleTapGuard();
 
   function offerUndo(message, undoChange) {
+    startGuard();
     services.haptics.signalSuccess();
-    showToast({ message, actionLabel: t('common.undo'), onAction: () => runUndo(undoChange) });
+    const onAction = guardHandler(() => runUndo(undoChange));
+    showToast({ message, actionLabel: t('common.undo'), onAction });
   }
 
   // An Undo that stayed visible could delete the episode under the screen that edits it.
@@ -75,7 +79,7 @@ export function useEpisodeActions(episodeName) {
     }
   });
 
-  return {
+  const handlers = {
     onStart,
     onEnd,
     onEndUnknown,
@@ -87,4 +91,8 @@ export function useEpisodeActions(episodeName) {
     onRepeatDose: ({ id }, dose) => repeatDose({ ...dose, findingId: id }),
     onOpenDose: (dose) => openScreen('DoseEditor', { doseId: dose.id }),
   };
+  // The cards replace each other, and with large text any button can move under the finger.
+  return Object.fromEntries(
+    Object.entries(handlers).map(([name, handler]) => [name, guardHandler(handler)]),
+  );
 }

@@ -34,7 +34,6 @@ export function OngoingEpisodeCard({
   const badges = listFindingBadges({ ...episode, isOngoing: false, doseCount: 0 }, formatter, t);
   const time = formatRelativeTime(startAt, now, formatter);
 
-  // The stopwatch takes the position of the Start button, so that a double tap presses nothing.
   const stopwatch = (
     <Text
       role="timer"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, PAGE_PADDING, RADII } from '../../constants/theme';
@@ -11,21 +11,26 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 
 // Clears the tab bar with its floating button, and a Footer.
 const BOTTOM_OFFSET = 140;
+const TOP_OFFSET = 8;
+// Below this safe-area height, a toast at BOTTOM_OFFSET overlaps the episode card on Home.
+const SHORT_SCREEN_HEIGHT = 760;
 
 export function Toast({ message, actionLabel, onAction, onDismiss }) {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   useAnnouncement(message);
-  // With large text the toast is tall, and at the bottom Undo would cover Start and Ended on Home.
-  const isAtTop = isLargeText && Boolean(actionLabel);
+  const isShortScreen = height - insets.top - insets.bottom < SHORT_SCREEN_HEIGHT;
+  // At the bottom, Undo would cover Ended or Taken now. A toast without an action passes taps on.
+  const isAtTop = (isLargeText || isShortScreen) && Boolean(actionLabel);
   return (
     <View
       role="status"
       style={[
         styles.toast,
         !actionLabel && styles.untouchable,
-        isAtTop ? { top: insets.top + PAGE_PADDING } : { bottom: insets.bottom + BOTTOM_OFFSET },
+        isAtTop ? { top: insets.top + TOP_OFFSET } : { bottom: insets.bottom + BOTTOM_OFFSET },
         { backgroundColor: colors.text },
       ]}
     >

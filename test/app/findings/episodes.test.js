@@ -22,6 +22,7 @@ async function openHome(findings) {
 async function startEpisodeOnHome() {
   const services = await openHome();
   await pressButton('Start');
+  services.clock.setNow('2027-01-14T10:00:01+01:00');
   return services;
 }
 
@@ -47,6 +48,29 @@ test('a double tap on Start stores one episode', async () => {
   await flushPromises();
 
   expect(await readFindings(services)).toHaveLength(1);
+});
+
+test.each(['Ended', 'Undo'])(
+  'the second tap of a double tap on Start does not press %s',
+  async (name) => {
+    const services = await openHome();
+    await pressButton('Start');
+    services.clock.setNow('2027-01-14T10:00:00.300+01:00');
+
+    await pressButton(name);
+
+    expect(await readFindings(services)).toMatchObject([{ isOngoing: true }]);
+  },
+);
+
+test('the second tap of a double tap on Ended does not press Start', async () => {
+  const services = await startEpisodeOnHome();
+  services.clock.advanceMinutes(5);
+  await pressButton('Ended');
+
+  await pressButton('Start');
+
+  expect(await readFindings(services)).toMatchObject([{ isOngoing: false }]);
 });
 
 test('Undo removes the started episode', async () => {
@@ -99,6 +123,7 @@ test('Ended stores the end to the second and offers the details', async () => {
 test('Undo after Ended resumes the episode', async () => {
   const services = await startEpisodeOnHome();
   await pressButton('Ended');
+  services.clock.setNow('2027-01-14T10:00:02+01:00');
 
   await pressButton('Undo');
 
@@ -112,6 +137,7 @@ test('Home counts the episodes of today', async () => {
     await pressButton('Start');
     services.clock.advanceMinutes(minuteCount);
     await pressButton('Ended');
+    services.clock.advanceMinutes(1);
   }
 
   expect(screen.getByText('3 today')).toBeOnTheScreen();
