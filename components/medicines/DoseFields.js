@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { MAX_LOT_NUMBER_LENGTH } from '../../constants/medicineLimits';
 import { Card } from '../ui/Card';
 import { DateField, TimeField } from '../ui/DateTimeField';
-import { FieldRow } from '../ui/FieldRow';
 import { SelectField } from '../ui/SelectField';
 import { TextField } from '../ui/TextField';
+import { WrappingRow } from '../ui/WrappingRow';
 import { AmountFields } from './AmountFields';
 
 export function DoseFields({ form, changeForm, getError, medicines, today, onSelectMedicine }) {
@@ -20,7 +20,7 @@ export function DoseFields({ form, changeForm, getError, medicines, today, onSel
         onChange={onSelectMedicine}
       />
       <AmountFields form={form} changeForm={changeForm} getError={getError} />
-      <FieldRow>
+      <WrappingRow>
         <DateField
           label={t('medicines.date')}
           maximumDate={today}
@@ -33,7 +33,7 @@ export function DoseFields({ form, changeForm, getError, medicines, today, onSel
           error={getError('time')}
           onChange={(time) => changeForm({ time })}
         />
-      </FieldRow>
+      </WrappingRow>
       <TextField
         label={t('medicines.lotNumber')}
         autoCapitalize="characters"

@@ -2,6 +2,7 @@ import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { TYPOGRAPHY } from '../../constants/theme';
+import { useFormatter } from '../../context/FormatterContext';
 import { useTheme } from '../../context/ThemeContext';
 import { hyphenateText } from '../../lib/hyphenateText';
 
@@ -12,14 +13,17 @@ const hyphenateChild = (child) => (typeof child === 'string' ? hyphenateText(chi
  * hyphenated, since a long word can be wider than its line. iOS hyphenates only at soft hyphens.
  */
 export function Text({ variant = 'body', color = 'text', style, children, ...textProps }) {
-  const { colors, isNarrow } = useTheme();
+  const { colors, fontScale, isNarrow } = useTheme();
+  const { language } = useFormatter();
+  // English words fit the narrowest phone at the normal text size.
+  const isHyphenated = isNarrow && (language === 'de' || fontScale > 1);
   return (
     <NativeText
-      android_hyphenationFrequency={isNarrow ? 'normal' : 'none'}
+      android_hyphenationFrequency={isHyphenated ? 'normal' : 'none'}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
       {...textProps}
     >
-      {isNarrow ? Children.map(children, hyphenateChild) : children}
+      {isHyphenated ? Children.map(children, hyphenateChild) : children}
     </NativeText>
   );
 }
