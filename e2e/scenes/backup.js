@@ -1,17 +1,6 @@
+const { createUpload, readSavedBackup } = require('./support/uploads');
+
 const PASSWORD = 'striped forest giraffe';
-
-const createUpload = (name, bytes) => ({
-  name,
-  mimeType: 'application/octet-stream',
-  buffer: Buffer.from(bytes),
-});
-
-async function readSavedBackup(page) {
-  const { name, bytes } = await page.evaluate(() =>
-    window.okapiServices.documents.listSavedFiles().at(-1),
-  );
-  return createUpload(name, bytes);
-}
 
 /** Suspends the first key derivation at 40% until window.resumeKeyDerivation is called. */
 function suspendKeyDerivation() {

@@ -52,6 +52,14 @@ const findings = {
       await app.press('common.delete');
       await app.waitForText('findings.noMatch.other');
     },
+    async 'photo-missing'(app) {
+      await app.page.evaluate(() => caches.delete('okapi-files'));
+      await app.reload();
+      await app.openTab('Findings');
+      await app.click('button', /CRP 12/);
+      await app.waitForText('findings.photos.missing');
+    },
+    'photo-missing-viewer': (app) => app.press('findings.photos.photo', { number: 1, total: 1 }),
   },
 };
 

@@ -21,8 +21,14 @@ const modules = {
       await app.discardChanges();
       await app.press('setup.list.edit', { label: getLabel(app, 'temperature_c'), summary: '' });
     },
+    async 'rename-dialog'(app) {
+      await app.fill('setup.editor.label', { en: 'Fever', de: 'Fieber' }[app.language]);
+      await app.press('common.done');
+      await app.waitForText('setup.rename.title');
+    },
     async 'episode-questions'(app) {
-      await app.press('common.back');
+      await app.press('common.cancel');
+      await app.discardChanges();
       await app.discardChanges();
       await app.press('settings.episodeQuestions');
     },

@@ -1,4 +1,5 @@
 const { API_URL } = require('../support/environment');
+const { readSavedBackup } = require('./support/uploads');
 
 const UPLOAD_URL = `${API_URL}/research/batches`;
 
@@ -33,6 +34,19 @@ const research = {
     },
     shared: (app) => app.press('research.shared.link'),
     'shared-raw': (app) => app.select('research.shared.raw'),
+    async paused(app) {
+      await app.openSetting('settings.backup');
+      await app.toggle('backup.usePassword');
+      await app.press('backup.save');
+      await app.waitForText('backup.saved.title');
+      await app.openSetting('settings.restore');
+      await app.chooseFiles('backup.restore.chooseFile', await readSavedBackup(app.page));
+      await app.press('backup.restore.action');
+      await app.press('backup.restore.confirm.action');
+      await app.waitForText('backup.restore.done');
+      await app.openSetting('settings.research');
+      await app.waitForText('research.status.paused.title');
+    },
     async 'key-missing'(app) {
       await app.page.evaluate(() => localStorage.clear());
       await app.reload();
