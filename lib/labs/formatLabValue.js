@@ -1,3 +1,4 @@
+import { formatWithUnit } from '../values/formatWithUnit';
 import { MAX_FRACTION_DIGITS } from '../values/parseNumber';
 
 const COMPARATOR_SYMBOLS = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
@@ -9,7 +10,7 @@ export function formatLabNumber(number, formatter) {
 /** Formats the comparator, value and unit, without the name: "<0.5 mg/L". */
 export function formatLabValue({ comparator, value, unit }, formatter) {
   const symbol = COMPARATOR_SYMBOLS[comparator] ?? '';
-  return `${symbol}${formatLabNumber(value, formatter)} ${unit}`.trim();
+  return formatWithUnit(symbol + formatLabNumber(value, formatter), unit);
 }
 
 /** Formats the reference range as "0–5", "≤5" or "≥3". Returns null if it has no bound. */

@@ -1,6 +1,8 @@
+import { formatWithUnit } from '../values/formatWithUnit';
+
 /** Formats the amount of a dosage or dose: "500 mg". */
 export function formatAmount({ amount, unit }, formatter) {
-  return `${formatter.formatNumber(amount)} ${unit}`;
+  return formatWithUnit(formatter.formatNumber(amount), unit);
 }
 
 /** Formats the amount with the frequency in the user's words: "500 mg, twice a day". */

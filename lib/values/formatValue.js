@@ -1,3 +1,4 @@
+import { formatWithUnit } from './formatWithUnit';
 import { MAX_FRACTION_DIGITS } from './parseNumber';
 
 /** Returns the labels of the options with the given codes, in the module's order. */
@@ -11,10 +12,8 @@ export function listOptionLabels(module, codes) {
 export function formatValue(module, value, formatter, t) {
   switch (module.fieldType) {
     case 'scale':
-    case 'number': {
-      const numberText = formatter.formatNumber(value, MAX_FRACTION_DIGITS);
-      return module.unit ? `${numberText} ${module.unit}` : numberText;
-    }
+    case 'number':
+      return formatWithUnit(formatter.formatNumber(value, MAX_FRACTION_DIGITS), module.unit);
     case 'boolean':
       return t(value ? 'common.yes' : 'common.no');
     case 'choice':

@@ -21,12 +21,12 @@ test('formatNumber uses a decimal comma and no group separator in German', () =>
 });
 
 test.each([
-  [0, '0 min'],
-  [0.5, '30 s'],
-  [59.9, '1 h'],
-  [450, '7 h 30 min'],
-  [2880, '2 days'],
-  [3720, '2 days 14 h'],
+  [0, '0\u00A0min'],
+  [0.5, '30\u00A0s'],
+  [59.9, '1\u00A0h'],
+  [450, '7\u00A0h 30\u00A0min'],
+  [2880, '2\u00A0days'],
+  [3720, '2\u00A0days 14\u00A0h'],
 ])('formatDuration shows %d minutes as %s', (minuteCount, expectedText) => {
   expect(createLocalFormatter('en', 'GB').formatDuration(minuteCount)).toBe(expectedText);
 });

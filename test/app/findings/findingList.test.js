@@ -56,8 +56,8 @@ test('a row shows two out-of-range values and counts the others', async () => {
   await openFindingsTab(await createDiary({ findings: [{ labValues }] }));
 
   expect(listTexts(/range$/)).toEqual([
-    'CRP 12 mg/L · Above range',
-    'ALT 12 mg/L · Above range',
+    'CRP 12\u00A0mg/L · Above range',
+    'ALT 12\u00A0mg/L · Above range',
     '1 more out of range',
   ]);
 });

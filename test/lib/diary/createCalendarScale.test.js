@@ -34,8 +34,8 @@ test('a scale is shaded over 0 to 10, whatever the month holds', () => {
 
 test("the legend of a number names the month's lowest and highest value", () => {
   expect(createScale('temperature_c', [37, 36.4, 39.1]).gradient).toEqual({
-    lowLabel: '36.4 °C',
-    highLabel: '39.1 °C',
+    lowLabel: '36.4\u00A0°C',
+    highLabel: '39.1\u00A0°C',
   });
 });
 

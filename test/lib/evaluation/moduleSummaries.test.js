@@ -61,10 +61,10 @@ test('times of day have no mean', () => {
 });
 
 test.each([
-  ['sleep', [420, 445], '7 h 13 min'],
-  ['weight_kg', [70.15, 70.4, 70.4], '70.3 kg'],
+  ['sleep', [420, 445], '7\u00A0h 13\u00A0min'],
+  ['weight_kg', [70.15, 70.4, 70.4], '70.3\u00A0kg'],
   [{ label: 'Level', fieldType: 'number' }, [0.011, 0.014], '0.013'],
-  ['weight_kg', [3.86], '3.86 kg'],
+  ['weight_kg', [3.86], '3.86\u00A0kg'],
   [{ label: 'Level', fieldType: 'number' }, [1.12, 1.14], '1.13'],
   [{ label: 'Level', fieldType: 'number' }, [0.125], '0.125'],
 ])('the mean of %j is rounded for display', (item, values, expectedMean) => {

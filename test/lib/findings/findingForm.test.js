@@ -170,12 +170,12 @@ test('an unedited form returns its finding in any time zone and language', () =>
 });
 
 test.each([
-  [0, '0 s'],
-  [40, '40 s'],
-  [120, '2 min'],
-  [150, '2 min 30 s'],
-  [50_420, '14 h'],
-  [172_800, '2 days'],
+  [0, '0\u00A0s'],
+  [40, '40\u00A0s'],
+  [120, '2\u00A0min'],
+  [150, '2\u00A0min 30\u00A0s'],
+  [50_420, '14\u00A0h'],
+  [172_800, '2\u00A0days'],
 ])('formatFindingDuration formats %s seconds as %s', (secondCount, expected) => {
   expect(formatFindingDuration(secondCount, formatter, t)).toBe(expected);
 });
