@@ -22,7 +22,7 @@ test('figures come before other answers', () => {
 test('at most three answers are listed', () => {
   expect(listTexts({ episode: false, pain: 1, sleep: 420, mood: 2 })).toEqual([
     'Pain 1',
-    '7 h',
+    '7\u00A0h',
     'Mood 2',
   ]);
 });
@@ -30,7 +30,7 @@ test('at most three answers are listed', () => {
 test('the spoken text keeps a label that the short text omits', () => {
   const [summary] = summarizeValues(modules, { sleep: 420 }, false, formatter, t);
 
-  expect(summary.spokenText).toBe('Sleep 7 h');
+  expect(summary.spokenText).toBe('Sleep 7\u00A0h');
 });
 
 test('a day without an episode lists the answer "No"', () => {

@@ -74,9 +74,9 @@ test.each([
 
 test.each([
   ['sleep', '24', { value: 1440 }],
-  ['sleep', '25', { error: { code: 'aboveMax', max: '24 h' } }],
-  ['activity', '25', { error: { code: 'aboveMax', max: '24 h' } }],
-  ['double_vision', '25', { error: { code: 'aboveMax', max: '24 h' } }],
+  ['sleep', '25', { error: { code: 'aboveMax', max: '24\u00A0h' } }],
+  ['activity', '25', { error: { code: 'aboveMax', max: '24\u00A0h' } }],
+  ['double_vision', '25', { error: { code: 'aboveMax', max: '24\u00A0h' } }],
   ['time_to_relief', '80', { value: 4800 }],
 ])('the catalog duration %s of %s hours gives %j', (key, hours, expectedResult) => {
   const module = describeModule(createCatalogModule(key), t);
