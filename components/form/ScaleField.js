@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SCALE_RANGE } from '../../constants/moduleCatalog';
 import { useServices } from '../../context/ServicesContext';
@@ -61,8 +61,9 @@ export function ScaleField({ module, input, hint, errorMessage, onChange }) {
             maximumTrackTintColor="transparent"
             thumbTintColor={fillColor}
             onValueChange={slideToValue}
-            // A touch at 0 on an unanswered slider changes no value and only completes.
-            onSlidingComplete={slideToValue}
+            // A touch at 0 on an unanswered slider changes no value and only completes. iOS also
+            // completes a touch that became a scroll, which would record a 0 that nobody gave.
+            onSlidingComplete={Platform.OS === 'ios' ? undefined : slideToValue}
             style={styles.slider}
           />
         </View>
