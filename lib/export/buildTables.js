@@ -141,7 +141,7 @@ function buildModuleTable({ modules }) {
       module.fieldType,
       module.fieldType === 'duration' ? 'min' : module.unit,
       module.min,
-      module.max,
+      module.max ?? module.maxMinutes,
       module.options.map((option) => option.label).join(LIST_SEPARATOR),
       module.isArchived,
     ],

@@ -1,4 +1,4 @@
-import { csvFormatRow } from 'd3-dsv';
+import { csvFormatValue } from 'd3-dsv';
 
 // Without it, Excel reads UTF-8 in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -7,13 +7,17 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 const CELLS_PER_BATCH = 50_000;
 
-/** Text that a spreadsheet would evaluate gets a leading apostrophe; a number stays as it is. */
-function escapeFormula(cell) {
-  return typeof cell === 'string' && FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
+/**
+ * Text that a spreadsheet would evaluate gets a leading apostrophe. A number, a boolean and an
+ * empty cell need neither that nor quotes.
+ */
+function escapeCell(cell) {
+  if (typeof cell !== 'string') return cell;
+  return csvFormatValue(FORMULA_PATTERN.test(cell) ? `'${cell}` : cell);
 }
 
 function serializeRow(cells) {
-  return `${csvFormatRow(cells.map(escapeFormula))}\r\n`;
+  return `${cells.map(escapeCell).join(',')}\r\n`;
 }
 
 /**

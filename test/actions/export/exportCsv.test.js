@@ -143,3 +143,11 @@ test('the legend gives the label, type and unit of a custom key', async () => {
 
   expect(modules).toMatchObject([{ key: 'custom_1', label: 'Water', type: 'number', unit: 'l' }]);
 });
+
+test('the legend gives a daily duration in minutes, up to 24 hours', async () => {
+  const services = await createDiary({ dailyItems: ['sleep'] });
+
+  const { modules } = await readExportedTables(services);
+
+  expect(modules).toMatchObject([{ key: 'sleep', unit: 'min', max: '1440' }]);
+});

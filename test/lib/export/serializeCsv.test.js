@@ -30,6 +30,15 @@ test('a negative number stays a number', async () => {
   expect(await roundTripCell(-1.5)).toBe('-1.5');
 });
 
+test.each([
+  [0, '0'],
+  [false, 'false'],
+  [null, ''],
+  [undefined, ''],
+])('the cell %p is written as %j', async (cell, expectedText) => {
+  expect(await roundTripCell(cell)).toBe(expectedText);
+});
+
 test('any text that is not a formula is identical after parsing', async () => {
   const texts = fc.string({ unit: fc.constantFrom(...'a ä,;"\'\r\n\t=😀') });
   await fc.assert(
