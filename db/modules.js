@@ -49,8 +49,7 @@ export async function listUsedModuleKeys(connection) {
     `SELECT key FROM modules
      WHERE EXISTS (SELECT 1 FROM entry_values WHERE module_id = modules.id)
        OR EXISTS (SELECT 1 FROM finding_values WHERE module_id = modules.id)
-       OR id IN (SELECT input.key FROM entry_drafts, json_each(inputs) AS input
-                 WHERE input.type <> 'null')
+       OR id IN (SELECT input.key FROM entry_drafts, json_each(inputs) AS input)
        OR id IN (SELECT input.key FROM finding_drafts, json_each(form, '$.inputs') AS input)`,
   );
   return rows.map((row) => row.key);

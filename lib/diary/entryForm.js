@@ -20,7 +20,8 @@ export function hasUnsavedChanges(form, savedForm) {
 }
 
 function omitArchivedOptions(module, value) {
-  const isActive = (code) => !module.options.find((option) => option.code === code).isArchived;
+  const isActive = (code) =>
+    module.options.some((option) => option.code === code && !option.isArchived);
   if (module.fieldType === 'multichoice') return value.filter(isActive);
   if (module.fieldType === 'choice') return isActive(value) ? value : null;
   return value;

@@ -73,47 +73,50 @@ test('listFindingsPage neither skips nor repeats findings with the same start', 
 });
 
 test.each([
-  ['a start on the first day', { startAt: '2027-01-08T00:00:00+01:00' }, 1],
+  ['a start on the first day', 1, { startAt: '2027-01-08T00:00:00+01:00' }],
   [
     'a start late on the last day, recorded further west',
-    { startAt: '2027-01-14T23:59:59-08:00' },
     1,
+    { startAt: '2027-01-14T23:59:59-08:00' },
   ],
-  ['a start on the next day, recorded further east', { startAt: '2027-01-15T00:10:00+09:00' }, 0],
-  ['an earlier start with an unknown end', { startAt: '2027-01-07T23:59:00+01:00' }, 0],
+  ['a start on the next day, recorded further east', 0, { startAt: '2027-01-15T00:10:00+09:00' }],
+  ['an earlier start with an unknown end', 0, { startAt: '2027-01-07T23:59:00+01:00' }],
   [
     'an earlier start that is ongoing',
-    { startAt: '2026-06-01T08:00:00+02:00', isOngoing: true },
     1,
+    { startAt: '2026-06-01T08:00:00+02:00', isOngoing: true },
   ],
   [
     'a start in the range that is ongoing',
-    { startAt: '2027-01-10T08:00:00+01:00', isOngoing: true },
     1,
+    { startAt: '2027-01-10T08:00:00+01:00', isOngoing: true },
   ],
   [
     'an end on the first day',
-    { startAt: '2027-01-01T08:00:00+01:00', endAt: '2027-01-08T00:00:00+01:00' },
     1,
+    { startAt: '2027-01-01T08:00:00+01:00', endAt: '2027-01-08T00:00:00+01:00' },
   ],
   [
     'an end before the first day',
-    { startAt: '2027-01-01T08:00:00+01:00', endAt: '2027-01-07T23:00:00+01:00' },
     0,
+    { startAt: '2027-01-01T08:00:00+01:00', endAt: '2027-01-07T23:00:00+01:00' },
   ],
   [
     'a span around the range',
-    { startAt: '2027-01-01T08:00:00+01:00', endAt: '2027-02-01T08:00:00+01:00' },
     1,
+    { startAt: '2027-01-01T08:00:00+01:00', endAt: '2027-02-01T08:00:00+01:00' },
   ],
-])('listFindingsInRange for 8 to 14 January, given %s', async (_, fields, findingCount) => {
-  const database = await createDatabaseWith([fields]);
-  const range = { startDate: '2027-01-08', endDate: '2027-01-14' };
+])(
+  'given %s, listFindingsInRange for 8 to 14 January lists %i',
+  async (_, findingCount, fields) => {
+    const database = await createDatabaseWith([fields]);
+    const range = { startDate: '2027-01-08', endDate: '2027-01-14' };
 
-  expect(await database.read((connection) => listFindingsInRange(connection, range))).toHaveLength(
-    findingCount,
-  );
-});
+    expect(
+      await database.read((connection) => listFindingsInRange(connection, range)),
+    ).toHaveLength(findingCount);
+  },
+);
 
 test.each([
   [{}, 'SCAN findings USING INDEX findings_by_start'],

@@ -68,7 +68,7 @@ async function injectWriteFault(services, faultIndex, mode) {
  *   a restart, which reopens the database and so discards an open transaction.
  * @returns {Promise<{isRejected: boolean, state: unknown}[]>} One outcome per run.
  */
-export async function runWithEachWriteFailing({ mode, createServices, runOperation, readState }) {
+async function runWithEachWriteFailing({ mode, createServices, runOperation, readState }) {
   const outcomes = [];
   for (let faultIndex = 0; ; faultIndex += 1) {
     const services = await createServices();

@@ -18,13 +18,13 @@ async function readStreak(services, today) {
 }
 
 test.each([
-  ['no entry', [], 0],
-  ['only today', ['2027-01-14'], 1],
-  ['a run that ends yesterday', ['2027-01-12', '2027-01-13'], 2],
-  ['a run that ended two days ago', ['2027-01-11', '2027-01-12'], 0],
-  ['a gap before the run', ['2027-01-10', '2027-01-11', '2027-01-13', '2027-01-14'], 2],
-  ['an entry later than today', ['2027-01-14', '2027-01-15'], 1],
-])('the streak with %s', async (description, dates, expectedStreak) => {
+  ['no entry', 0, []],
+  ['only today', 1, ['2027-01-14']],
+  ['a run that ends yesterday', 2, ['2027-01-12', '2027-01-13']],
+  ['a run that ended two days ago', 0, ['2027-01-11', '2027-01-12']],
+  ['a gap before the run', 2, ['2027-01-10', '2027-01-11', '2027-01-13', '2027-01-14']],
+  ['an entry later than today', 1, ['2027-01-14', '2027-01-15']],
+])('the streak with %s is %i', async (description, expectedStreak, dates) => {
   expect(await readStreak(await createDiaryWithDates(dates), '2027-01-14')).toBe(expectedStreak);
 });
 

@@ -132,9 +132,9 @@ describe('a module counts as used', () => {
     expect(await services.database.read(listUsedModuleKeys)).toEqual(['pain']);
   });
 
-  test('when a draft holds an input for it that was not cleared', async () => {
+  test('when a draft holds an input for it', async () => {
     const { id, modules } = await readTemplate(services);
-    const inputs = { [modules[0].id]: null, [modules[2].id]: '12abc' };
+    const inputs = { [modules[2].id]: '12abc' };
     const draft = { date: '2027-01-14', templateVersionId: id, inputs, note: '', updatedAt: '' };
 
     await services.database.write((connection) => upsertDraft(connection, draft));

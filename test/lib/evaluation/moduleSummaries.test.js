@@ -96,10 +96,10 @@ test('only drafts without a saved entry count as unsaved', () => {
 });
 
 test.each([
-  ['no record', [], true],
-  ['one finding', [createEpisode('2027-01-10', { type: 'other' })], false],
-  ['a visit later today', [createEpisode('2027-01-14T15:00', { type: 'visit' })], true],
-  ['a visit earlier today', [createEpisode('2027-01-14T09:00', { type: 'visit' })], false],
-])('with %s, isEmpty follows', (_name, findings, isEmpty) => {
+  ['no record', true, []],
+  ['one finding', false, [createEpisode('2027-01-10', { type: 'other' })]],
+  ['a visit later today', true, [createEpisode('2027-01-14T15:00', { type: 'visit' })]],
+  ['a visit earlier today', false, [createEpisode('2027-01-14T09:00', { type: 'visit' })]],
+])('with %s, isEmpty is %s', (_name, isEmpty, findings) => {
   expect(createEvaluation({ findings }).isEmpty).toBe(isEmpty);
 });

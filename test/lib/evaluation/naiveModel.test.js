@@ -94,7 +94,14 @@ test('the episode figures equal a naive calculation', () => {
     fc.property(recordsArbitrary, (records) => {
       const { episodes } = createEvaluation({ ...records, modules });
       const expected = calculateNaively(records, records.range);
-      fc.pre(episodes !== null || expected.episodeDayCount > 0);
+      // Without an episode day or answer, the diary can be one that does not track episodes.
+      const hasEpisodeAnswer = records.entries.some(
+        ({ date, values }) =>
+          date >= records.range.startDate &&
+          date <= records.range.endDate &&
+          ('episode' in values || 'brief_seizures' in values),
+      );
+      fc.pre(hasEpisodeAnswer || expected.episodeDayCount > 0);
 
       expect(episodes).toMatchObject(expected);
     }),
