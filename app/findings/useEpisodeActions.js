@@ -49,7 +49,7 @@ export function useEpisodeActions(episodeName) {
 
   const [onEnd] = useAction(async ({ id }) => {
     const { title, startAt, endAt } = await endEpisode(services, id);
-    const duration = formatFindingDuration(countSecondsBetween(startAt, endAt), formatter, t);
+    const duration = formatFindingDuration(countSecondsBetween(startAt, endAt), { t, formatter });
     offerUndo(t('episodes.ended', { name: title, duration }), () => continueEpisode(services, id));
   });
 

@@ -49,7 +49,7 @@ export function CalendarDay({ day, module, scale, today, onPress }) {
   const spokenValue =
     value === undefined
       ? t(`diary.calendar.states.${state}`)
-      : `${module.label} ${formatValue(module, value, formatter, t)}`;
+      : `${module.label} ${formatValue(module, value, { t, formatter })}`;
   const spokenEpisode = day.isEpisodeDay ? `, ${t('diary.calendar.episodeDay')}` : '';
   const contentColor = getContentColor(mark);
 

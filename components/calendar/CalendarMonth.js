@@ -20,7 +20,7 @@ export function CalendarMonth({ monthStart, days, module, today, onOpenDate }) {
   const values = days
     .map((day) => day.entry?.values[module.id])
     .filter((value) => value !== undefined);
-  const scale = createCalendarScale(module, values, formatter, t);
+  const scale = createCalendarScale(module, values, { t, formatter });
   const elapsedDays = days.filter((day) => day.date <= today);
 
   return (

@@ -18,7 +18,7 @@ export function EntryDateButton({ date, today, onChange }) {
   const formatter = useFormatter();
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const text = formatShortDay(date, today, formatter, t);
+  const text = formatShortDay(date, today, { t, formatter });
 
   function openPicker() {
     Keyboard.dismiss();

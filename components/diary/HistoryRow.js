@@ -21,8 +21,8 @@ export const HistoryRow = memo(function HistoryRow({ day, modules, today, onOpen
   const isDraft = day.status === 'draft';
   const { note } = day.entry ?? day.draft;
   const values = getDayValues(day, modules, formatter);
-  const summaries = summarizeValues(modules, values, day.isEpisodeDay, formatter, t);
-  const dayName = formatDayName(day.date, today, formatter, t);
+  const summaries = summarizeValues(modules, values, day.isEpisodeDay, { t, formatter });
+  const dayName = formatDayName(day.date, today, { t, formatter });
   const spokenParts = [
     `${dayName}, ${formatter.formatDate(day.date, 'medium')}`,
     t(`diary.status.${day.status}`),
@@ -41,7 +41,7 @@ export const HistoryRow = memo(function HistoryRow({ day, modules, today, onOpen
       <View style={styles.texts}>
         <View style={styles.line}>
           <Text variant="bodyStrong">
-            {isLargeText ? formatShortDay(day.date, today, formatter, t) : dayName}
+            {isLargeText ? formatShortDay(day.date, today, { t, formatter }) : dayName}
           </Text>
           <View style={styles.line}>
             {isDraft && <Badge icon="pencil" color="amber" label={t('diary.status.draft')} />}

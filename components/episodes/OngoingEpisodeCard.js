@@ -30,8 +30,11 @@ export function OngoingEpisodeCard({
   const formatter = useFormatter();
   const { startAt } = episode;
   const elapsedSeconds = Math.max(countSecondsBetween(startAt, now), 0);
-  const duration = formatFindingDuration(elapsedSeconds, formatter, t);
-  const badges = listFindingBadges({ ...episode, isOngoing: false, doseCount: 0 }, formatter, t);
+  const duration = formatFindingDuration(elapsedSeconds, { t, formatter });
+  const badges = listFindingBadges(
+    { ...episode, isOngoing: false, doseCount: 0 },
+    { t, formatter },
+  );
   const time = formatRelativeTime(startAt, now, formatter);
 
   const stopwatch = (

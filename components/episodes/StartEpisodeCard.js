@@ -15,7 +15,8 @@ import { Touchable } from '../ui/Touchable';
 function LastEpisodeLink({ episode, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const summary = formatFindingSummary(episode, 'dayMonth', useFormatter(), t);
+  const formatter = useFormatter();
+  const summary = formatFindingSummary(episode, 'dayMonth', { t, formatter });
   const lastText = t('episodes.last', { summary });
   return (
     <Touchable

@@ -34,7 +34,7 @@ export function ModuleChartCard({ evaluation, summary, hasLegend, chartWidth }) 
     const date = formatDay(evaluation.range, dayIndex, formatter);
     const isEpisodeDay = evaluation.dayStates[dayIndex] === 'episode';
     const suffix = isEpisodeDay ? ` · ${t('evaluation.legend.episodeDay')}` : '';
-    return `${date}: ${formatValue(module, value, formatter, t)}${suffix}`;
+    return `${date}: ${formatValue(module, value, { t, formatter })}${suffix}`;
   }
 
   return (

@@ -12,8 +12,8 @@ import { ListRow } from '../ui/ListRow';
 export const FindingRow = memo(function FindingRow({ finding, dateStyle = 'dayMonth', onPress }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const summary = formatFindingSummary(finding, dateStyle, formatter, t);
-  const badges = listFindingBadges(finding, formatter, t);
+  const summary = formatFindingSummary(finding, dateStyle, { t, formatter });
+  const badges = listFindingBadges(finding, { t, formatter });
   // Only the icon shows the type, so the spoken label has to name it.
   const spokenParts = [finding.title, t(`findings.types.${finding.type}`), summary];
 

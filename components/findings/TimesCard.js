@@ -85,7 +85,7 @@ function DerivedEndText({ form, endAt }) {
       {form.endMode === 'duration'
         ? t('findings.times.endedAt', { time: formatter.formatTimestamp(endAt, 'dayMonth') })
         : t('findings.times.lasted', {
-            duration: formatFindingDuration(secondCount, formatter, t),
+            duration: formatFindingDuration(secondCount, { t, formatter }),
           })}
     </Text>
   );

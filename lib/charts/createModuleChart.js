@@ -18,12 +18,12 @@ const MIN_DAY_WIDTH_FOR_DOTS = 6;
 const MIN_STEP_FOR_THICK_LINE = 3;
 const DOT_RADIUS = 2.25;
 
-function listValueTicks({ module, min, max }, { formatter, t }) {
+function listValueTicks({ module, min, max }, { t, formatter }) {
   switch (module.fieldType) {
     case 'scale':
       return [0, 5, 10].map((value) => ({ value, text: formatter.formatNumber(value) }));
     case 'duration':
-      return listDurationTicks(max, formatter, t);
+      return listDurationTicks(max, { t, formatter });
     case 'time':
       return listClockTicks();
     default:
@@ -88,10 +88,10 @@ function drawNumbers({ points, getX, getY, frame }, dayWidth, bucketSize) {
  * @param {{width: number, height: number, fontSize: number}} size
  * @returns {import('./paths').Chart & {plot: import('./selection').Plot, bucketSize: number}}
  */
-export function createModuleChart(summary, timeline, size, { formatter, t }) {
+export function createModuleChart(summary, timeline, size, { t, formatter }) {
   const frame = createFrame(size);
   const dateAxis = createDateAxis(timeline, frame, formatter);
-  const valueAxis = createValueAxis(listValueTicks(summary, { formatter, t }), frame);
+  const valueAxis = createValueAxis(listValueTicks(summary, { t, formatter }), frame);
   const { dayWidth, getX } = dateAxis;
   const isTime = summary.kind === 'time';
   const points = isTime ? summary.points.map(toMinutePoint) : summary.points;

@@ -45,7 +45,7 @@ export function listNumberTicks(min, max, formatter, minStep) {
 }
 
 /** @returns {Tick[]} The ticks are in whole hours, or in minutes for short durations. */
-export function listDurationTicks(maxMinutes, formatter, t) {
+export function listDurationTicks(maxMinutes, { t, formatter }) {
   const [unitMinutes, unit] = maxMinutes >= 100 ? [MINUTES_PER_HOUR, 'hours'] : [1, 'minutes'];
   return listRoundValues(0, maxMinutes / unitMinutes, 1).map((value) => {
     const number = formatter.formatNumber(value);

@@ -40,9 +40,9 @@ function formatHoursAndMinutes(minuteCount) {
  * @param {unknown[]} monthValues The module's answers in the displayed month.
  * @returns {CalendarScale}
  */
-export function createCalendarScale(module, monthValues, formatter, t) {
+export function createCalendarScale(module, monthValues, { t, formatter }) {
   const { color } = module;
-  const getLabel = (value) => formatValue(module, value, formatter, t);
+  const getLabel = (value) => formatValue(module, value, { t, formatter });
 
   switch (module.fieldType) {
     case 'scale': {

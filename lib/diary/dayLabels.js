@@ -8,12 +8,12 @@ function getRelativeName(date, today, t) {
 }
 
 /** Returns "Today", "Yesterday" or the weekday. */
-export function formatDayName(date, today, formatter, t) {
+export function formatDayName(date, today, { t, formatter }) {
   return getRelativeName(date, today, t) ?? formatter.formatDate(date, 'weekday');
 }
 
 /** Returns "Today, 14 Jan", "Tue, 12 Jan" or, in another year, "30 Dec 2026". */
-export function formatShortDay(date, today, formatter, t) {
+export function formatShortDay(date, today, { t, formatter }) {
   const relativeName = getRelativeName(date, today, t);
   if (!relativeName && !isSameYear(date, today)) return formatter.formatDate(date, 'medium');
   const name = relativeName ?? formatter.formatDate(date, 'weekdayShort');

@@ -20,14 +20,14 @@ function formatShortText(module, valueText) {
  *   contradict a "No" that an episode finding or a tally overrides.
  * @returns {{module: object, text: string, spokenText: string}[]}
  */
-export function summarizeValues(modules, values, isEpisodeDay, formatter, t) {
+export function summarizeValues(modules, values, isEpisodeDay, { t, formatter }) {
   const answeredModules = modules.filter(
     ({ id, key }) => id in values && !(isEpisodeDay && key === 'episode'),
   );
   return sort(answeredModules, (module) => (isFigure(module) ? 0 : 1))
     .slice(0, MAX_SUMMARY_COUNT)
     .map((module) => {
-      const valueText = formatValue(module, values[module.id], formatter, t);
+      const valueText = formatValue(module, values[module.id], { t, formatter });
       return {
         module,
         text: formatShortText(module, valueText),

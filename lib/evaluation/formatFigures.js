@@ -23,7 +23,7 @@ const EPISODE_FIGURES = [
 function formatFigure(figure, value, { t, formatter }) {
   if (value === null) return '–';
   if (figure === 'medianDuration' || figure === 'longestDuration')
-    return formatFindingDuration(Math.round(value * 60), formatter, t);
+    return formatFindingDuration(Math.round(value * 60), { t, formatter });
   if (figure === 'longestFreeRun') return t('evaluation.dayCount', { count: value });
   return formatter.formatNumber(value);
 }
@@ -86,7 +86,7 @@ function roundMean({ module, min, mean, max }) {
 
 /** Formats the min, mean and max of a numeric summary, with their unit. */
 export function formatStatistics(summary, { t, formatter }) {
-  const formatStatistic = (value) => formatValue(summary.module, value, formatter, t);
+  const formatStatistic = (value) => formatValue(summary.module, value, { t, formatter });
   return {
     min: formatStatistic(summary.min),
     mean: formatStatistic(roundMean(summary)),
@@ -104,7 +104,7 @@ export function formatAnswerCount({ module, points }, t) {
 export function listLabeledCounts({ module, counts }, { t, formatter }) {
   return counts.map(({ value, count }) => ({
     value,
-    label: formatValue(module, value, formatter, t),
+    label: formatValue(module, value, { t, formatter }),
     count,
   }));
 }

@@ -1,7 +1,7 @@
 import { splitSeconds } from './findingTimes';
 
 /** Formats elapsed seconds like formatDuration, but keeps the seconds below one hour. */
-export function formatFindingDuration(secondCount, formatter, t) {
+export function formatFindingDuration(secondCount, { t, formatter }) {
   const { hours, minutes, seconds } = splitSeconds(secondCount);
   if (hours > 0 || (minutes > 0 && seconds === 0))
     return formatter.formatDuration(secondCount / 60);

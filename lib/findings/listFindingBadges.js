@@ -5,7 +5,7 @@ import { getLabFlag, isOutOfRange } from '../labs/getLabFlag';
 const MAX_LAB_BADGE_COUNT = 2;
 
 /** Shows the out-of-range values, or the first values if there is none, and counts the rest. */
-function listLabBadges(labValues, formatter, t) {
+function listLabBadges(labValues, { t, formatter }) {
   const flaggedValues = labValues.filter((labValue) =>
     isOutOfRange({ flag: getLabFlag(labValue) }),
   );
@@ -28,13 +28,13 @@ function listLabBadges(labValues, formatter, t) {
 }
 
 /** @returns {{label: string, icon?: string, color?: string}[]} The props of each Badge. */
-export function listFindingBadges(finding, formatter, t) {
+export function listFindingBadges(finding, { t, formatter }) {
   const { isOngoing, severity, episodeCount, doseCount, labValues } = finding;
   return [
     isOngoing && { label: t('findings.row.ongoing'), icon: 'timer-outline', color: 'red' },
     severity !== null && { label: t('findings.row.severity', { severity }), color: 'red' },
     episodeCount > 1 && { label: t('findings.row.cluster', { count: episodeCount }), color: 'red' },
     doseCount > 0 && { label: t('findings.row.medicineTaken'), icon: 'pill' },
-    ...listLabBadges(labValues, formatter, t),
+    ...listLabBadges(labValues, { t, formatter }),
   ].filter(Boolean);
 }

@@ -21,7 +21,7 @@ function listFacts(finding, { t, formatter }) {
   const { episodeCount, startAt, endAt, isOngoing, severity, doseCount } = finding;
   return [
     episodeCount > 1 && `×${episodeCount}`,
-    endAt !== null && formatFindingDuration(countSecondsBetween(startAt, endAt), formatter, t),
+    endAt !== null && formatFindingDuration(countSecondsBetween(startAt, endAt), { t, formatter }),
     isOngoing && t('report.finding.ongoing'),
     severity !== null && t('report.finding.severity', { severity }),
     doseCount > 0 && t('report.finding.treated'),
@@ -59,7 +59,7 @@ function createFullRow(finding, detailModules, localization) {
     .filter((module) => finding.values[module.id] !== undefined)
     .map(
       (module) =>
-        `${module.label}: ${formatValue(module, finding.values[module.id], formatter, t)}`,
+        `${module.label}: ${formatValue(module, finding.values[module.id], { t, formatter })}`,
     );
   const markup = html`<p>
       <b>${finding.title}</b> <span class="muted">· ${facts.join(' · ')}</span>

@@ -17,7 +17,7 @@ function removeTypedText(module) {
   };
 }
 
-function describeModuleValue(module, value, { formatter, t }) {
+function describeModuleValue(module, value, { t, formatter }) {
   const sharedModule = describeModule(removeTypedText(module), t);
   return {
     label: sharedModule.label,
@@ -25,7 +25,7 @@ function describeModuleValue(module, value, { formatter, t }) {
     text:
       module.fieldType === 'time'
         ? t('research.shared.hour', { hour: value })
-        : formatValue(sharedModule, value, formatter, t),
+        : formatValue(sharedModule, value, { t, formatter }),
   };
 }
 

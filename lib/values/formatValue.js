@@ -9,7 +9,7 @@ export function listOptionLabels(module, codes) {
 }
 
 /** Returns the display text of an answered value. module is a described module. */
-export function formatValue(module, value, formatter, t) {
+export function formatValue(module, value, { t, formatter }) {
   switch (module.fieldType) {
     case 'scale':
     case 'number':

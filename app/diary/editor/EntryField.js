@@ -34,7 +34,7 @@ export const EntryField = memo(function EntryField({
     if (!module.isRepeatable || previousValue === undefined) return undefined;
     const dayKey = isToday ? 'diary.editor.yesterday' : 'diary.editor.dayBefore';
     if (isRepeated) return t(`${dayKey}.copied`);
-    return t(`${dayKey}.value`, { value: formatValue(module, previousValue, formatter, t) });
+    return t(`${dayKey}.value`, { value: formatValue(module, previousValue, { t, formatter }) });
   }
 
   function validateInput() {

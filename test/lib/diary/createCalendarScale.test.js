@@ -6,12 +6,10 @@ import { createLocalization } from '../../support/localization';
 const { t, formatter } = createLocalization();
 
 function createScale(key, monthValues) {
-  return createCalendarScale(
-    describeModule(createCatalogModule(key), t),
-    monthValues,
-    formatter,
+  return createCalendarScale(describeModule(createCatalogModule(key), t), monthValues, {
     t,
-  );
+    formatter,
+  });
 }
 
 test.each([

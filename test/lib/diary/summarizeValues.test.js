@@ -9,7 +9,7 @@ const modules = ['episode', 'medication_taken', 'pain', 'sleep', 'mood'].map((ke
 );
 
 function listTexts(values, { isEpisodeDay = false } = {}) {
-  return summarizeValues(modules, values, isEpisodeDay, formatter, t).map(({ text }) => text);
+  return summarizeValues(modules, values, isEpisodeDay, { t, formatter }).map(({ text }) => text);
 }
 
 test('figures come before other answers', () => {
@@ -28,7 +28,7 @@ test('at most three answers are listed', () => {
 });
 
 test('the spoken text keeps a label that the short text omits', () => {
-  const [summary] = summarizeValues(modules, { sleep: 420 }, false, formatter, t);
+  const [summary] = summarizeValues(modules, { sleep: 420 }, false, { t, formatter });
 
   expect(summary.spokenText).toBe('Sleep 7\u00A0h');
 });

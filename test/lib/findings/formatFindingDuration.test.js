@@ -11,5 +11,5 @@ test.each([
   [50_420, '14\u00A0h'],
   [172_800, '2\u00A0days'],
 ])('formatFindingDuration formats %s seconds as %s', (secondCount, expected) => {
-  expect(formatFindingDuration(secondCount, formatter, t)).toBe(expected);
+  expect(formatFindingDuration(secondCount, { t, formatter })).toBe(expected);
 });

@@ -17,5 +17,5 @@ test.each([
   [{ fieldType: 'time' }, '22:30', '22:30'],
   [{ fieldType: 'text' }, 'Übel', 'Übel'],
 ])('formatValue shows %j with %j as "%s"', (module, value, expectedText) => {
-  expect(formatValue(module, value, formatter, t)).toBe(expectedText);
+  expect(formatValue(module, value, { t, formatter })).toBe(expectedText);
 });
