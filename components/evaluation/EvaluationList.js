@@ -38,6 +38,7 @@ export function EvaluationList({ evaluation, header, placeholder, onOpenFinding 
       ListEmptyComponent={placeholder}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
+      windowSize={7}
       onLayout={updateWidth}
       contentContainerStyle={styles.content}
     />

@@ -12,7 +12,8 @@ export function ListContent({ hasFloatingButton = false, contentContainerStyle, 
 
   return (
     <FlatList
-      windowSize={7}
+      // By default, the next page loads only within 2 pixels of the end, so each scroll stops there.
+      onEndReachedThreshold={2}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...listProps}
     />
