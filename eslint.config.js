@@ -66,6 +66,18 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['actions/**', 'db/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[object.name="Promise"][property.name="all"]',
+          message: 'Await one query at a time; db/createDatabase.js gives the reason.',
+        },
+      ],
+    },
+  },
+  {
     files: ['test/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

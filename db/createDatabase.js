@@ -14,7 +14,9 @@
 /**
  * Serializes all access to one connection. expo-sqlite's withTransactionAsync absorbs unrelated
  * queries, and withExclusiveTransactionAsync opens a second connection without foreign keys.
- * A task must use the connection it receives: a nested read or write call deadlocks.
+ * A task must use the connection it receives: a nested read or write call deadlocks. It must also
+ * await each query before the next: on Android, expo-modules-core looks a statement up without a
+ * lock, and can reject it as released while another one is being registered.
  * @param {Connection} connection
  */
 export async function createDatabase(connection) {

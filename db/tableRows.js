@@ -34,7 +34,9 @@ export async function listTables(connection) {
      WHERE object.type = 'table' AND list.schema = 'main' AND object.name NOT GLOB 'sqlite_*'
      ORDER BY object.rowid`,
   );
-  return Promise.all(rows.map((row) => describeTable(connection, row)));
+  const tables = [];
+  for (const row of rows) tables.push(await describeTable(connection, row));
+  return tables;
 }
 
 async function countRows(connection, tables) {

@@ -6,7 +6,6 @@ import { listEntries } from '../../db/entries';
 import { listDrafts } from '../../db/entryDrafts';
 import { listEpisodeSpans } from '../../db/findings';
 import { listOrderedModules } from '../../db/templates';
-import { awaitProperties } from '../../lib/awaitProperties';
 import { getTrailingDays } from '../../lib/dateRanges';
 import { countDaysBetween, getMonthEnd, listDates } from '../../lib/dates';
 import { calculateStreak } from '../../lib/diary/calculateStreak';
@@ -26,12 +25,10 @@ async function listDailyModules(connection) {
 async function loadDays(connection, dates, today) {
   const [startDate, endDate] = extent(dates);
   const range = { startDate, endDate };
-  const { modules, entries, drafts, findings } = await awaitProperties({
-    modules: listDailyModules(connection),
-    entries: listEntries(connection, range),
-    drafts: listDrafts(connection, range),
-    findings: listEpisodeSpans(connection, range),
-  });
+  const modules = await listDailyModules(connection);
+  const entries = await listEntries(connection, range);
+  const drafts = await listDrafts(connection, range);
+  const findings = await listEpisodeSpans(connection, range);
 
   const period = createPeriod({ entries, findings }, range, `${today}T00:00:00Z`);
   const dayStates = listDayStates(period, modules);
@@ -45,16 +42,12 @@ async function loadDays(connection, dates, today) {
 /** Loads the seven days that end today, the streak and the daily modules. */
 export async function loadHomeSummary(connection, { today }) {
   const range = getTrailingDays(WEEK_STRIP_DAY_COUNT, today);
-  const { modules, entries, drafts, latestRun } = await awaitProperties({
-    modules: listDailyModules(connection),
-    entries: listEntries(connection, range),
-    drafts: listDrafts(connection, range),
-    latestRun: getLatestEntryRun(connection, today),
-  });
+  const entries = await listEntries(connection, range);
+  const drafts = await listDrafts(connection, range);
   return {
     week: buildDiaryDays(listDates(range.startDate, today), entries, drafts),
-    streak: calculateStreak(latestRun, today),
-    modules,
+    streak: calculateStreak(await getLatestEntryRun(connection, today), today),
+    modules: await listDailyModules(connection),
   };
 }
 

@@ -3,23 +3,17 @@ import { getDraft } from '../../db/entryDrafts';
 import { listEpisodeSpans } from '../../db/findings';
 import { listModules } from '../../db/modules';
 import { getCurrentTemplate, getTemplate } from '../../db/templates';
-import { awaitProperties } from '../../lib/awaitProperties';
 import { addDays } from '../../lib/dates';
 import { countEpisodes } from '../../lib/episodes/episodeRules';
 import { listFormModules } from '../../lib/modules/listFormModules';
 
 /** Loads what the editor of date shows. A date that has a record keeps its template version. */
 export async function loadEntryEditor(connection, { date }) {
-  const { entry, draft, previousEntry, episodes, modules, currentTemplate } = await awaitProperties(
-    {
-      entry: getEntry(connection, date),
-      draft: getDraft(connection, date),
-      previousEntry: getEntry(connection, addDays(date, -1)),
-      episodes: listEpisodeSpans(connection, { startDate: date, endDate: date }),
-      modules: listModules(connection),
-      currentTemplate: getCurrentTemplate(connection, 'daily'),
-    },
-  );
+  const entry = await getEntry(connection, date);
+  const draft = await getDraft(connection, date);
+  const previousEntry = await getEntry(connection, addDays(date, -1));
+  const episodes = await listEpisodeSpans(connection, { startDate: date, endDate: date });
+  const currentTemplate = await getCurrentTemplate(connection, 'daily');
 
   const templateVersionId = (draft ?? entry)?.templateVersionId ?? currentTemplate.id;
   const template =
@@ -36,7 +30,7 @@ export async function loadEntryEditor(connection, { date }) {
     previousValues: previousEntry?.values ?? {},
     episodeCount: countEpisodes(episodes),
     templateVersionId,
-    modules: listFormModules(modules, templateIds, answeredIds),
+    modules: listFormModules(await listModules(connection), templateIds, answeredIds),
     currentTemplate,
   };
 }

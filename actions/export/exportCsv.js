@@ -9,7 +9,6 @@ import { listMedicines } from '../../db/medicines';
 import { listModules } from '../../db/modules';
 import { getProfile } from '../../db/profile';
 import { getSettings, updateSettings } from '../../db/settings';
-import { awaitProperties } from '../../lib/awaitProperties';
 import { TABLE_BUILDERS } from '../../lib/export/buildTables';
 import { serializeCsv } from '../../lib/export/serializeCsv';
 import { describeModule } from '../../lib/modules/describeModule';
@@ -17,17 +16,17 @@ import { getCurrentTimestamp, getToday } from '../../lib/timestamps';
 
 const ALL_DATES = { startDate: MIN_DATE, endDate: MAX_DATE };
 
-function loadDiary(connection) {
-  return awaitProperties({
-    profile: getProfile(connection),
-    settings: getSettings(connection),
-    modules: listModules(connection),
-    entries: listEntries(connection, ALL_DATES),
-    drafts: listDrafts(connection, ALL_DATES),
-    findings: listFindings(connection),
-    medicines: listMedicines(connection),
-    doses: listDoses(connection),
-  });
+async function loadDiary(connection) {
+  return {
+    profile: await getProfile(connection),
+    settings: await getSettings(connection),
+    modules: await listModules(connection),
+    entries: await listEntries(connection, ALL_DATES),
+    drafts: await listDrafts(connection, ALL_DATES),
+    findings: await listFindings(connection),
+    medicines: await listMedicines(connection),
+    doses: await listDoses(connection),
+  };
 }
 
 /**

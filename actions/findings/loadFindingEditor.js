@@ -3,7 +3,6 @@ import { getFindingDraft } from '../../db/findingDrafts';
 import { getFinding } from '../../db/findings';
 import { listModules } from '../../db/modules';
 import { getCurrentTemplate } from '../../db/templates';
-import { awaitProperties } from '../../lib/awaitProperties';
 
 const LAB_HISTORY_SIZE = 500;
 
@@ -19,11 +18,11 @@ export async function loadDetailQuestions(connection) {
 
 /** findingId is null for a new finding. A recovered new finding has a draft and is not saved. */
 export async function loadFindingEditor(connection, findingId) {
-  const { draft, ...data } = await awaitProperties({
-    draft: getFindingDraft(connection),
-    savedFinding: getFinding(connection, findingId),
-    questions: loadDetailQuestions(connection),
-    labHistory: listRecentLabValues(connection, LAB_HISTORY_SIZE),
-  });
-  return { ...data, draft: draft?.id === findingId ? draft : null };
+  const draft = await getFindingDraft(connection);
+  return {
+    savedFinding: await getFinding(connection, findingId),
+    draft: draft?.id === findingId ? draft : null,
+    questions: await loadDetailQuestions(connection),
+    labHistory: await listRecentLabValues(connection, LAB_HISTORY_SIZE),
+  };
 }

@@ -51,6 +51,6 @@ export async function loadVideo(services, id, language) {
   if (result.failure) return cachedNames.length > 0 ? { fileName: cachedNames[0] } : result;
 
   const outdatedNames = cachedNames.filter((name) => name !== result.fileName);
-  await Promise.all(outdatedNames.map((name) => files.remove('videos', name)));
+  for (const name of outdatedNames) await files.remove('videos', name);
   return result;
 }

@@ -3,12 +3,11 @@ import { SettingsContext } from '../../context/SettingsContext';
 import { getProfile } from '../../db/profile';
 import { getSettings } from '../../db/settings';
 import { useLiveQuery } from '../../hooks/useQuery';
-import { awaitProperties } from '../../lib/awaitProperties';
 import { PresentationProvider } from './PresentationProvider';
 import { RecoveryScreen } from './RecoveryScreen';
 
-function loadPreferences(connection) {
-  return awaitProperties({ profile: getProfile(connection), settings: getSettings(connection) });
+async function loadPreferences(connection) {
+  return { profile: await getProfile(connection), settings: await getSettings(connection) };
 }
 
 /** Provides the stored profile and settings, and the theme and language that they select. */
