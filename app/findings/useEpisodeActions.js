@@ -31,8 +31,7 @@ export function useEpisodeActions(episodeName) {
   function offerUndo(message, undoChange) {
     startGuard();
     services.haptics.signalSuccess();
-    const onAction = guardHandler(() => runUndo(undoChange));
-    showToast({ message, actionLabel: t('common.undo'), onAction });
+    showToast({ message, actionLabel: t('common.undo'), onAction: () => runUndo(undoChange) });
   }
 
   // An Undo that stayed visible could delete the episode under the screen that edits it.
@@ -58,7 +57,10 @@ export function useEpisodeActions(episodeName) {
     offerUndo(t('findings.editor.saved'), () => continueEpisode(services, id));
   });
 
-  const [onContinue] = useAction(({ id }) => continueEpisode(services, id));
+  const [onContinue] = useAction(async ({ id }) => {
+    await continueEpisode(services, id);
+    startGuard();
+  });
 
   const [onAddAnother] = useAction(async ({ id }) => {
     const buttonId = await services.dialogs.choose({

@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { Toast } from '../../components/layout/Toast';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { hideToast, useToastStore } from '../../store/toastStore';
 
 const MESSAGE_DURATION_MILLISECONDS = 3000;
@@ -8,9 +9,12 @@ const ACTION_DURATION_MILLISECONDS = 10_000;
 
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
+  const { startGuard, guardHandler } = useDoubleTapGuard();
+  const handleToastShown = useEffectEvent(startGuard);
 
   useEffect(() => {
     if (!toast) return undefined;
+    handleToastShown();
     const duration = toast.onAction ? ACTION_DURATION_MILLISECONDS : MESSAGE_DURATION_MILLISECONDS;
     const timer = setTimeout(hideToast, duration);
     return () => clearTimeout(timer);
@@ -28,7 +32,7 @@ export function ToastHost() {
     <Toast
       message={toast.message}
       actionLabel={toast.actionLabel}
-      onAction={runToastAction}
+      onAction={guardHandler(runToastAction)}
       onDismiss={hideToast}
     />
   );

@@ -73,6 +73,15 @@ test('the second tap of a double tap on Ended does not press Start', async () =>
   expect(await readFindings(services)).toMatchObject([{ isOngoing: false }]);
 });
 
+test('an Undo that was ignored as a double tap stays on offer', async () => {
+  await openHome();
+  await pressButton('Start');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 test('Undo removes the started episode', async () => {
   const services = await startEpisodeOnHome();
 
@@ -173,6 +182,15 @@ test('"Still going" brings the ongoing card back', async () => {
   await pressButton('Still going');
 
   expect(screen.getByText('99:00:00')).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap on "Still going" does not press Ended', async () => {
+  const services = await openHome([STALE_EPISODE]);
+  await pressButton('Still going');
+
+  await pressButton('Ended');
+
+  expect(await readFindings(services)).toMatchObject([{ isOngoing: true }]);
 });
 
 test('an episode left open can end at an unknown time', async () => {

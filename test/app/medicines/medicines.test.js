@@ -92,9 +92,10 @@ test.each([
 });
 
 test('Undo removes the dose', async () => {
-  const { database } = await openMedicines(NAPROXEN);
-
+  const { database, clock } = await openMedicines(NAPROXEN);
   await pressButton('Taken now: Naproxen 500 mg');
+  clock.setNow('2027-01-14T10:00:02+01:00');
+
   await pressButton('Undo');
 
   expect(await database.read(listDoses)).toEqual([]);
