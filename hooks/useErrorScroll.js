@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CARD_GAP } from '../constants/theme';
@@ -18,12 +18,13 @@ export function useErrorScroll() {
       pathPrefixes.forEach((prefix) => offsetsRef.current.set(prefix, nativeEvent.layout.y));
   }
 
-  function scrollToField(fieldPath) {
+  async function scrollToField(fieldPath) {
     // A field has no offset if it is the first one, or before its first layout.
     const [, offset = 0] =
       [...offsetsRef.current].find(([prefix]) => `${fieldPath}.`.startsWith(`${prefix}.`)) ?? [];
-    Keyboard.dismiss();
-    scrollRef.current.scrollTo({ y: Math.max(offset - CARD_GAP, 0), animated: !isMotionReduced });
+    // While the keyboard closes, KeyboardAwareScrollView overrides any other scroll.
+    await KeyboardController.dismiss();
+    scrollRef.current?.scrollTo({ y: Math.max(offset - CARD_GAP, 0), animated: !isMotionReduced });
   }
 
   return { scrollRef, trackLayout, scrollToField };

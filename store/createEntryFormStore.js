@@ -20,7 +20,8 @@ export function createEntryFormStore(initialState) {
     ...initialState,
     errors: {},
     repeatedInputs: {},
-    isAnswerMissing: false,
+    /** The translation key of the reason why the last save was refused, until the next answer. */
+    refusalKey: null,
     /** True from the start of a save, discard or deletion, unless that write fails. */
     isClosing: false,
 
@@ -29,7 +30,7 @@ export function createEntryFormStore(initialState) {
         inputs: { ...state.inputs, [moduleId]: input },
         errors: omitKey(state.errors, moduleId),
         repeatedInputs: omitKey(state.repeatedInputs, moduleId),
-        isAnswerMissing: false,
+        refusalKey: null,
       })),
 
     setError: (moduleId, error) =>
@@ -41,7 +42,7 @@ export function createEntryFormStore(initialState) {
       set((state) => ({
         inputs: { ...state.inputs, ...repeatedInputs },
         repeatedInputs: { ...state.repeatedInputs, ...repeatedInputs },
-        isAnswerMissing: false,
+        refusalKey: null,
       })),
 
     addModules: (templateVersionId, modules) =>

@@ -130,7 +130,7 @@ export function FindingEditor({ data, initialDraft, unchangedDraft }) {
         )}
       </ScrollContent>
       <Footer>
-        {Object.keys(errors).length > 0 && <FieldError message={t('findings.editor.fixErrors')} />}
+        {Object.keys(errors).length > 0 && <FieldError message={t('common.fixErrors')} />}
         <Button
           label={t('common.save')}
           isPending={editor.isSaving || editor.isAddingPhotos}

@@ -5,8 +5,8 @@ import { OptionChips } from './OptionChips';
 import { OptionPicker } from './OptionPicker';
 import { useOfferedOptions } from './useOfferedOptions';
 
-export function ChoiceField({ module, input, hint, errorMessage, onChange }) {
-  const options = useOfferedOptions(module, [input]);
+export function ChoiceField({ module, input, savedValue, hint, errorMessage, onChange }) {
+  const options = useOfferedOptions(module, [input, savedValue].flat());
   return (
     <FieldCard
       module={module}

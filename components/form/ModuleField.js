@@ -26,12 +26,13 @@ const FIELDS_BY_TYPE = {
  * @param {object} props
  * @param {import('../../lib/modules/describeModule').DescribedModule} props.module
  * @param {import('../../lib/values/fieldInput').FieldInput} [props.input]
+ * @param {unknown} [props.savedValue] Its archived options stay on offer.
  * @param {import('../../lib/values/parseNumber').InputError} [props.error]
  * @param {string} [props.hint]
  * @param {(moduleId: string, input: unknown) => void} props.onChange
  * @param {() => void} [props.onBlur] Called when a typed number or duration loses the focus.
  */
-export function ModuleField({ module, input = null, error, hint, onChange, onBlur }) {
+export function ModuleField({ module, input = null, savedValue, error, hint, onChange, onBlur }) {
   const { t } = useTranslation();
   const Field = FIELDS_BY_TYPE[module.fieldType];
   const changeInput = useCallback(
@@ -42,6 +43,7 @@ export function ModuleField({ module, input = null, error, hint, onChange, onBlu
     <Field
       module={module}
       input={input}
+      savedValue={savedValue}
       hint={hint}
       errorMessage={error && t(`values.errors.${error.code}`, error)}
       onChange={changeInput}

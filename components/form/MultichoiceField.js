@@ -3,9 +3,9 @@ import { FieldCard } from './FieldCard';
 import { OptionChips } from './OptionChips';
 import { useOfferedOptions } from './useOfferedOptions';
 
-export function MultichoiceField({ module, input, hint, errorMessage, onChange }) {
+export function MultichoiceField({ module, input, savedValue, hint, errorMessage, onChange }) {
   const selectedCodes = input ?? [];
-  const options = useOfferedOptions(module, selectedCodes);
+  const options = useOfferedOptions(module, [input, savedValue].flat());
 
   // The codes keep the module's order, so equal selections are equal arrays.
   function toggleCode(toggledCode) {

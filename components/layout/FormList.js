@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CARD_GAP } from '../../constants/theme';
@@ -20,19 +21,27 @@ export function FormList({ ref, ...listProps }) {
   const listRef = useRef(null);
   const retryTimerRef = useRef(null);
 
-  function scrollToIndex(index) {
-    clearTimeout(retryTimerRef.current);
-    listRef.current.scrollToIndex({ index, viewOffset: CARD_GAP, animated: !isMotionReduced });
+  const cancelRetry = () => clearTimeout(retryTimerRef.current);
+
+  async function scrollToIndex(index) {
+    cancelRetry();
+    // While the keyboard closes, KeyboardAwareScrollView overrides any other scroll.
+    await KeyboardController.dismiss();
+    listRef.current?.scrollToIndex({ index, viewOffset: CARD_GAP, animated: !isMotionReduced });
   }
 
-  // A field that was never mounted has no offset. Scrolling to the last known one mounts more.
+  // A field that was never mounted has no offset. Showing the end of the last known one mounts more.
   function scrollTowardIndex({ index, highestMeasuredFrameIndex }) {
-    listRef.current.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false });
+    listRef.current.scrollToIndex({
+      index: highestMeasuredFrameIndex,
+      viewPosition: 1,
+      animated: false,
+    });
     retryTimerRef.current = setTimeout(() => scrollToIndex(index), RETRY_DELAY_MILLISECONDS);
   }
 
   useImperativeHandle(ref, () => ({ scrollToIndex }));
-  useEffect(() => () => clearTimeout(retryTimerRef.current), []);
+  useEffect(() => cancelRetry, []);
 
   return (
     <FlatList
@@ -43,6 +52,7 @@ export function FormList({ ref, ...listProps }) {
       // On Android, detaching a clipped TextInput takes its focus and closes the keyboard.
       removeClippedSubviews={false}
       onScrollToIndexFailed={scrollTowardIndex}
+      onScrollBeginDrag={cancelRetry}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}

@@ -45,6 +45,7 @@ export const EntryField = memo(function EntryField({
     <ModuleField
       module={module}
       input={input}
+      savedValue={savedValue}
       error={error}
       hint={getHint()}
       onChange={setInput}

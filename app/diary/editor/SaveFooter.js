@@ -19,7 +19,7 @@ export function SaveFooter({ store, record, onInvalidField, onClose }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const services = useServices();
-  const isAnswerMissing = useStore(store, (state) => state.isAnswerMissing);
+  const refusalKey = useStore(store, (state) => state.refusalKey);
 
   const [submitForm, isSaving] = useAction(async () => {
     const { templateVersionId, modules, inputs, note, isClosing } = store.getState();
@@ -29,12 +29,12 @@ export function SaveFooter({ store, record, onInvalidField, onClose }) {
     const { values, errors } = parseFieldInputs(modules, inputs, formatter, entry?.values);
     const invalidIndex = modules.findIndex((module) => module.id in errors);
     if (invalidIndex >= 0) {
-      store.setState({ errors });
+      store.setState({ errors, refusalKey: 'common.fixErrors' });
       onInvalidField(invalidIndex);
       return;
     }
     if (Object.keys(values).length === 0) {
-      store.setState({ isAnswerMissing: true });
+      store.setState({ refusalKey: 'diary.editor.answerMissing' });
       return;
     }
 
@@ -48,7 +48,7 @@ export function SaveFooter({ store, record, onInvalidField, onClose }) {
 
   return (
     <Footer>
-      <FieldError message={isAnswerMissing ? t('diary.editor.answerMissing') : null} />
+      <FieldError message={refusalKey && t(refusalKey)} />
       <Button label={t('common.save')} isPending={isSaving} onPress={submitForm} />
     </Footer>
   );

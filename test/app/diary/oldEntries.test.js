@@ -67,12 +67,23 @@ test('an old value outside the new range does not block saving', async () => {
   expect(await readSavedValues(services)).toEqual({ [DATE]: { weight_kg: 12, pain: 3 } });
 });
 
+const keepOnlyUsual = (diary) =>
+  editFirstModule(diary, ({ options }) => ({
+    options: options.map((option) => ({ ...option, isArchived: option.code !== 'usual' })),
+  }));
+
+test('a removed option stays on offer while it is the saved answer', async () => {
+  await openOldEntry({ eating: 'less' }, keepOnlyUsual);
+  await pressButton('Clear Eating');
+  await pressButton('Back');
+
+  await pressButton(/^Sunday, 10 Jan 2027/);
+
+  expect(screen.getByRole('radio', { name: 'Less' })).not.toBeChecked();
+});
+
 test('a removed option is offered only where it is the answer', async () => {
-  await openOldEntry({ eating: 'less' }, (diary) =>
-    editFirstModule(diary, ({ options }) => ({
-      options: options.map((option) => ({ ...option, isArchived: option.code !== 'usual' })),
-    })),
-  );
+  await openOldEntry({ eating: 'less' }, keepOnlyUsual);
 
   expect(screen.getByRole('radio', { name: 'Less' })).toBeChecked();
   expect(screen.queryByRole('radio', { name: 'More' })).toBeNull();

@@ -41,7 +41,9 @@ test('"1.250" in German asks which number is meant', async () => {
   await enterText('Gewicht', '1.250');
   await pressButton('Speichern');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Bitte schreib 1250 oder 1,250.');
+  expect(withinField('weight_kg').getByRole('alert')).toHaveTextContent(
+    'Bitte schreib 1250 oder 1,250.',
+  );
 });
 
 test('"38.9" in German is shown with a comma and exported with a point', async () => {
@@ -73,6 +75,18 @@ test('an error disappears when its field changes', async () => {
   await enterText('Temperature', '37');
 
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a refused save says so above the button, until the next change', async () => {
+  const message = 'Not saved yet. Please check the marked fields.';
+  await renderEditor({ dailyItems });
+  await enterText('Weight', '0');
+
+  await pressButton('Save');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+
+  await enterText('Weight', '70');
+  expect(screen.queryByText(message)).toBeNull();
 });
 
 test('saving scrolls to the first invalid field', async () => {
