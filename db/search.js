@@ -63,14 +63,14 @@ export async function searchRecords(connection, { terms, scope, after, limit }) 
   const { occurredAt, id } = after ?? FIRST_PAGE_CURSOR;
   const draftDates = scope === 'findings' ? [] : await listMatchingDraftDates(connection, terms);
   const pageParameters = [occurredAt, id, limit, JSON.stringify(draftDates)];
-  const hasTerms = terms
+  const termCondition = terms
     .map((_, index) => `instr(search_text, ?${pageParameters.length + index + 1}) > 0`)
     .join(' AND ');
-  const hasMatchingDraft = 'date IN (SELECT value FROM json_each(?4))';
+  const draftCondition = 'date IN (SELECT value FROM json_each(?4))';
 
-  const entries = `${SELECT_ENTRIES} AND ${hasTerms} AND NOT ${hasMatchingDraft}`;
-  const drafts = `${SELECT_DRAFTS} WHERE date < ?1 AND ${hasMatchingDraft}`;
-  const findings = `${SELECT_FINDINGS} AND ${hasTerms}`;
+  const entries = `${SELECT_ENTRIES} AND ${termCondition} AND NOT ${draftCondition}`;
+  const drafts = `${SELECT_DRAFTS} WHERE date < ?1 AND ${draftCondition}`;
+  const findings = `${SELECT_FINDINGS} AND ${termCondition}`;
   const selectsByScope = {
     all: [entries, drafts, findings],
     entries: [entries, drafts],

@@ -4,7 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { reuseEqualMembers } from '../lib/reuseEqualMembers';
-import { useReloadEffect } from './useReloadEffect';
+import { useReloadCallback } from './useReloadCallback';
 
 const PAGE_SIZE = 20;
 
@@ -51,7 +51,7 @@ export function usePagedQuery(loadPage, parameters = {}) {
 
   const reload = useCallback(() => loadItems(false), [loadItems]);
   const loadMore = useCallback(() => loadItems(true), [loadItems]);
-  useFocusEffect(useReloadEffect(reload));
+  useFocusEffect(useReloadCallback(reload));
 
   const isLoading = result?.key !== key;
   const { items, error } = isLoading ? {} : result;

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { reuseEqualMembers } from '../lib/reuseEqualMembers';
-import { useReloadEffect } from './useReloadEffect';
+import { useReloadCallback } from './useReloadCallback';
 
 // Each hook here runs load(connection, parameters). load must be a module-level function, and
 // parameters a JSON value, which is compared by content.
@@ -46,14 +46,14 @@ function useManualQuery(load, parameters) {
 /** Stays current while its screen is focused. @returns {Query} */
 export function useQuery(load, parameters) {
   const query = useManualQuery(load, parameters);
-  useFocusEffect(useReloadEffect(query.reload));
+  useFocusEffect(useReloadCallback(query.reload));
   return query;
 }
 
 /** Stays current all the time, for components outside a screen. @returns {Query} */
 export function useLiveQuery(load, parameters) {
   const query = useManualQuery(load, parameters);
-  const reloadEffect = useReloadEffect(query.reload);
+  const reloadEffect = useReloadCallback(query.reload);
   useEffect(() => reloadEffect(), [reloadEffect]);
   return query;
 }

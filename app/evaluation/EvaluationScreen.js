@@ -28,7 +28,8 @@ export function EvaluationScreen({ navigation }) {
   const [{ dayCount, customRange }, setSelection] = useState({ dayCount: DEFAULT_DAY_COUNT });
   const range = customRange ?? getTrailingDays(dayCount, today);
   const rangeError = findRangeError(range, today);
-  // Queries run in this order. The visit's shortcut moves the date fields, so it comes first.
+  // Queries run in the order of their hooks. After the slower evaluation, the "Since last visit"
+  // chip would appear late and push the date fields down under the user's finger.
   const lastVisitDate = useQuery(getLastVisitDate, today).data;
   const query = useEvaluation(rangeError ? null : range);
   const [startExport, exportStep] = useReportExport(range);

@@ -27,5 +27,7 @@ export function useEvaluation(range) {
   // input in one task.
   const deferredEvaluation = useDeferredValue(evaluation);
   const isLoading = query.isLoading || !isEqual(deferredEvaluation?.range, evaluation?.range);
-  return { ...query, isLoading, data: isLoading ? undefined : evaluation && deferredEvaluation };
+  // Only an evaluation is deferred: null and undefined take effect at once.
+  const data = evaluation && deferredEvaluation;
+  return { ...query, isLoading, data: isLoading ? undefined : data };
 }

@@ -49,6 +49,6 @@ const INPUT_SCHEMAS = {
 
 /** Returns the schema of an entry draft's inputs, in which each key is the ID of one of modules. */
 export function createInputsSchema(modules) {
-  const schemas = modules.map(({ id, fieldType }) => [id, INPUT_SCHEMAS[fieldType].nullish()]);
+  const schemas = modules.map(({ id, fieldType }) => [id, INPUT_SCHEMAS[fieldType].optional()]);
   return z.object(Object.fromEntries(schemas)).strict();
 }

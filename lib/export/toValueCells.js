@@ -6,7 +6,8 @@ export const LIST_SEPARATOR = ' | ';
 export function toValueCells(modules, values) {
   return modules.map((module) => {
     const value = values[module.id];
-    if (value === undefined || module.options.length === 0) return value;
+    const isChoice = module.options.length > 0;
+    if (value === undefined || !isChoice) return value;
     return listOptionLabels(module, [value].flat()).join(LIST_SEPARATOR);
   });
 }

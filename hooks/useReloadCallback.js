@@ -3,10 +3,10 @@ import { useCallback, useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 
 /**
- * Returns an effect that calls reload at its start and after each commit. A restart of the effect
+ * Returns an effect's callback that calls reload at its start and after each commit. A restart of the effect
  * calls it only if reload has changed or a commit happened in between.
  */
-export function useReloadEffect(reload) {
+export function useReloadCallback(reload) {
   const { database } = useServices();
   const lastCallRef = useRef(null);
 
