@@ -38,7 +38,6 @@ export function EvaluationList({ evaluation, header, placeholder, onOpenFinding 
       ListEmptyComponent={placeholder}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
-      windowSize={7}
       onLayout={updateWidth}
       contentContainerStyle={styles.content}
     />

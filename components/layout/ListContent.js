@@ -14,6 +14,7 @@ export function ListContent({ hasFloatingButton = false, contentContainerStyle, 
     <FlatList
       // By default, the next page loads only within 2 pixels of the end, so each scroll stops there.
       onEndReachedThreshold={2}
+      windowSize={7}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...listProps}
     />
