@@ -10,7 +10,7 @@ const SPAN_COLUMNS = `type, start_at AS startAt, end_at AS endAt, is_ongoing AS 
 
 // ?1 is the first date of the range, and ?2 the date after its last. Each branch is one index
 // range, whereas an OR of the three conditions scans every earlier finding.
-const TOUCHES_RANGE = `rowid IN (
+const RANGE_CONDITION = `rowid IN (
   SELECT rowid FROM findings WHERE start_at >= ?1 AND start_at < ?2
   UNION ALL
   SELECT rowid FROM findings INDEXED BY findings_by_end WHERE end_date >= ?1 AND start_at < ?1
@@ -59,7 +59,7 @@ export function listFindings(connection) {
 
 /** Lists the findings that touch the inclusive date range, oldest first. */
 export function listFindingsInRange(connection, { startDate, endDate }) {
-  return queryFindings(connection, `WHERE ${TOUCHES_RANGE} ORDER BY start_at, id`, [
+  return queryFindings(connection, `WHERE ${RANGE_CONDITION} ORDER BY start_at, id`, [
     startDate,
     addDays(endDate, 1),
   ]);
@@ -72,7 +72,7 @@ export function listFindingsInRange(connection, { startDate, endDate }) {
 export async function listEpisodeSpans(connection, { startDate, endDate }) {
   // The unary plus keeps SQLite from scanning every episode through findings_by_type.
   const rows = await connection.getAllAsync(
-    `SELECT ${SPAN_COLUMNS} FROM findings WHERE ${TOUCHES_RANGE} AND +type = 'episode'`,
+    `SELECT ${SPAN_COLUMNS} FROM findings WHERE ${RANGE_CONDITION} AND +type = 'episode'`,
     [startDate, addDays(endDate, 1)],
   );
   return rows.map((row) => ({ ...row, isOngoing: row.isOngoing === 1 }));

@@ -53,8 +53,8 @@ export function useQuery(load, parameters) {
 /** Stays current all the time, for components outside a screen. @returns {Query} */
 export function useLiveQuery(load, parameters) {
   const query = useManualQuery(load, parameters);
-  const reloadEffect = useReloadCallback(query.reload);
-  useEffect(() => reloadEffect(), [reloadEffect]);
+  const subscribeToCommits = useReloadCallback(query.reload);
+  useEffect(() => subscribeToCommits(), [subscribeToCommits]);
   return query;
 }
 

@@ -3,8 +3,8 @@ import { useCallback, useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 
 /**
- * Returns an effect's callback that calls reload at its start and after each commit. A restart of the effect
- * calls it only if reload has changed or a commit happened in between.
+ * Returns an effect's callback that calls reload at its start and after each commit. A restart of
+ * the effect calls it only if reload has changed or a commit happened in between.
  */
 export function useReloadCallback(reload) {
   const { database } = useServices();

@@ -22,7 +22,7 @@ function isFutureVisit(finding, currentTimestamp) {
 }
 
 /**
- * Selects the records that belong to range. entries and findings are sorted oldest first.
+ * Selects the records that belong to range. They keep the order of entries and findings.
  * @returns {Period}
  */
 export function createPeriod({ entries, findings }, range, currentTimestamp) {
